@@ -1,0 +1,57 @@
+import {addDays, addMonths, format, parseISO} from 'date-fns';
+
+/** A calendar date: "2027-05-01". */
+export type IsoDate = string;
+/** A calendar month: "2027-05". */
+export type IsoMonth = string;
+/** Local time to the minute with its offset: "2027-05-01T07:30:00+08:00". */
+export type OccurredAt = string;
+
+export function toOccurredAt(date: Date): OccurredAt {
+  return format(date, "yyyy-MM-dd'T'HH:mm':00'xxx");
+}
+
+export function toIsoDate(date: Date): IsoDate {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns the date at which it occurred, whatever the device's time zone. */
+export function getLocalDate(occurredAt: OccurredAt): IsoDate {
+  return occurredAt.slice(0, 10);
+}
+
+/** Returns the "HH:mm" at which it occurred. */
+export function getLocalTime(occurredAt: OccurredAt): string {
+  return occurredAt.slice(11, 16);
+}
+
+export function getIsoMonth(date: IsoDate): IsoMonth {
+  return date.slice(0, 7);
+}
+
+/** Returns milliseconds since the Unix epoch. */
+export function getInstant(occurredAt: OccurredAt): number {
+  return Date.parse(occurredAt);
+}
+
+/** Returns the same wall-clock reading in the device's time zone, for pickers. */
+export function toWallClockDate(value: OccurredAt | IsoDate): Date {
+  return parseISO(value.slice(0, 16));
+}
+
+export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function shiftMonth(month: IsoMonth, monthCount: number): IsoMonth {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+/** A typed date may be at most one day in the future. */
+export function getLatestAllowedDate(now: Date): Date {
+  return addDays(now, 1);
+}
+
+export function isTooFarInFuture(occurredAt: OccurredAt, now: Date): boolean {
+  return getInstant(occurredAt) > getLatestAllowedDate(now).getTime();
+}

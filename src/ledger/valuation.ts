@@ -1,0 +1,95 @@
+import {Decimal, PRICE_DECIMAL_PLACES, type DecimalString} from './decimal';
+import {LedgerError} from './errors';
+import type {Position} from './holdings';
+import {sumAmounts, toMajorUnits, type Hundredths} from './money';
+import {getReferenceEffect, type TypedAmount} from './movementTypes';
+import {getMarketValue} from './trades';
+
+/** Keeps the sum of estimated values far below 2^53. */
+const MAX_ESTIMATED_VALUE: Hundredths = 99_999_999_999_999;
+
+export interface Estimate {
+  value: Hundredths;
+  gain: Hundredths;
+  /** Gain relative to the cost basis, to one decimal. Null without a basis. */
+  gainPercent: string | null;
+}
+
+export interface TradeTotals {
+  bought: Hundredths;
+  sold: Hundredths;
+  fees: Hundredths;
+}
+
+/** Returns null when nothing is held. For display only: it is rounded. */
+export function getAveragePrice(position: Position): DecimalString | null {
+  if (position.quantity === '0') {
+    return null;
+  }
+  return new Decimal(toMajorUnits(position.boughtAmount))
+    .div(position.boughtQuantity)
+    .toDecimalPlaces(PRICE_DECIMAL_PLACES)
+    .toFixed();
+}
+
+export function getCostBasis(position: Position): Hundredths {
+  if (position.quantity === '0') {
+    return 0;
+  }
+  return new Decimal(position.quantity)
+    .times(position.boughtAmount)
+    .div(position.boughtQuantity)
+    .round()
+    .toNumber();
+}
+
+/** Sums the rounded cost bases, so the total equals its rows. */
+export function sumCostBases(positions: Iterable<Position>): Hundredths {
+  return sumAmounts(Array.from(positions, getCostBasis));
+}
+
+export function getEstimate(
+  position: Position,
+  manualPrice: DecimalString | null,
+): Estimate | null {
+  if (manualPrice === null) {
+    return null;
+  }
+  const costBasis = getCostBasis(position);
+  const value = getMarketValue(position.quantity, manualPrice);
+  const gain = value - costBasis;
+  const gainPercent =
+    costBasis === 0
+      ? null
+      : new Decimal(gain).times(100).div(costBasis).toFixed(1);
+  return {value, gain, gainPercent};
+}
+
+export function assertValueInRange(
+  position: Position,
+  manualPrice: DecimalString | null,
+): void {
+  if ((getEstimate(position, manualPrice)?.value ?? 0) > MAX_ESTIMATED_VALUE) {
+    throw new LedgerError({code: 'valueTooLarge'});
+  }
+}
+
+export function getTradeTotals(trades: readonly TypedAmount[]): TradeTotals {
+  const effects = trades.map(getReferenceEffect);
+  return {
+    bought: sumAmounts(effects.filter(effect => effect > 0)),
+    sold: sumAmounts(effects.filter(effect => effect < 0).map(Math.abs)),
+    fees: sumAmounts(trades.map(trade => trade.fee ?? 0)),
+  };
+}
+
+/** Returns null while something is held that has no manual price. */
+export function getOverallResult(
+  position: Position,
+  manualPrice: DecimalString | null,
+  {bought, sold, fees}: TradeTotals,
+): Hundredths | null {
+  const value =
+    position.quantity === '0' ? 0 : getEstimate(position, manualPrice)?.value;
+  return value === undefined ? null : sumAmounts([value, sold, -bought, -fees]);
+}

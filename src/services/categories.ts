@@ -1,0 +1,74 @@
+import {
+  findCategoryByName,
+  getActiveCategories,
+  getNextSortOrder,
+} from '@ledger/categories';
+import type {Category} from '@ledger/entities';
+import {createFieldError, LedgerError, requireRecord} from '@ledger/errors';
+import {parseRecord} from '@ledger/fieldSchemas';
+import {categorySchema} from '@ledger/recordSchemas';
+import type {LedgerDependencies} from './dependencies';
+
+export type CategoryDraft = Pick<Category, 'id' | 'kind' | 'name' | 'icon'>;
+
+/** Creates the category, or changes the name and icon of a stored one. */
+export function saveCategory(
+  {repository}: LedgerDependencies,
+  {id, kind, name, icon}: CategoryDraft,
+): Promise<void> {
+  return repository.write(async writer => {
+    const {categories} = await writer.getCatalog();
+    const stored = categories.find(record => record.id === id);
+    const sortOrder = getNextSortOrder(categories);
+    const category = parseRecord(categorySchema, {
+      ...(stored ?? {id, kind, sortOrder, archived: false}),
+      name,
+      icon,
+    });
+    const namesake = findCategoryByName(categories, category.kind, name);
+    if (namesake && namesake.id !== id) {
+      throw createFieldError('name', 'duplicateCategoryName');
+    }
+    await writer.putCategory(category);
+  });
+}
+
+export function setCategoryArchived(
+  {repository}: LedgerDependencies,
+  {id, archived}: Pick<Category, 'id' | 'archived'>,
+): Promise<void> {
+  return repository.write(async writer => {
+    const {categories} = await writer.getCatalog();
+    const category = requireRecord(categories.find(record => record.id === id));
+    const active = getActiveCategories(categories, category.kind);
+    if (archived && active.every(other => other.id === id)) {
+      throw new LedgerError({code: 'lastActiveCategory'});
+    }
+    await writer.putCategory({...category, archived});
+  });
+}
+
+/** Swaps an active category with its neighbour. Does nothing at either end. */
+export function moveCategory(
+  {repository}: LedgerDependencies,
+  {id, offset}: {id: string; offset: -1 | 1},
+): Promise<void> {
+  return repository.write(async writer => {
+    const {categories} = await writer.getCatalog();
+    const category = requireRecord(categories.find(record => record.id === id));
+    const active = getActiveCategories(categories, category.kind);
+    const neighbour = active[active.indexOf(category) + offset];
+    if (category.archived || neighbour === undefined) {
+      return;
+    }
+    const reordered = [...categories];
+    reordered[categories.indexOf(category)] = neighbour;
+    reordered[categories.indexOf(neighbour)] = category;
+    // Renumbering, unlike a swap, also works on imported ties in sortOrder.
+    for (const [sortOrder, record] of reordered.entries()) {
+      if (record.sortOrder !== sortOrder) {
+        await writer.putCategory({...record, sortOrder});
+      }
+    }
+  });
+}

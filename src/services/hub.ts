@@ -1,0 +1,78 @@
+import {differenceInDays} from 'date-fns';
+import {getIsoMonth, shiftDate, type IsoDate} from '@ledger/dates';
+import type {Movement} from '@ledger/entities';
+import type {Hundredths} from '@ledger/money';
+import type {Zone} from '@ledger/movementTypes';
+import type {Settings} from '@ledger/settings';
+import {
+  countMovements,
+  getBalanceChange,
+  getCashFlow,
+  getZoneTotal,
+  type CashFlow,
+} from '@ledger/totals';
+import {sumCostBases} from '@ledger/valuation';
+import type {LedgerDependencies} from './dependencies';
+import type {RepeatedMovement} from './repository';
+
+const LATEST_MOVEMENT_COUNT = 5;
+const REPEAT_WINDOW_DAYS = 90;
+const REPEAT_COUNT = 4;
+const BACKUP_PROMPT_MIN_MOVEMENTS = 20;
+const BACKUP_PROMPT_INTERVAL_DAYS = 30;
+
+export interface HubSummary {
+  zoneTotals: Record<Zone, Hundredths>;
+  monthCashFlow: CashFlow;
+  movementCount: number;
+  latestMovements: Movement[];
+  repeatedMovements: RepeatedMovement[];
+}
+
+export function loadHubSummary(
+  {repository}: LedgerDependencies,
+  today: IsoDate,
+): Promise<HubSummary> {
+  return repository.read(async reader => {
+    const month = getIsoMonth(today);
+    const sums = await reader.sumMovements({});
+    const positions = await reader.getPositions();
+    const latest = await reader.listMovements(
+      {},
+      {limit: LATEST_MOVEMENT_COUNT},
+    );
+    return {
+      zoneTotals: {
+        balance: getBalanceChange(sums),
+        savings: getZoneTotal(sums, 'savings'),
+        crypto: sumCostBases(positions.values()),
+        investments: getZoneTotal(sums, 'investments'),
+      },
+      monthCashFlow: getCashFlow(
+        await reader.sumMovementsByMonth(month, month),
+      ),
+      movementCount: countMovements(sums),
+      latestMovements: latest.movements,
+      repeatedMovements: await reader.listRepeatedMovements(
+        {from: shiftDate(today, 1 - REPEAT_WINDOW_DAYS), to: today},
+        REPEAT_COUNT,
+      ),
+    };
+  });
+}
+
+/** A backup or a dismissal silences the prompt for one interval. */
+export function isBackupPromptDue(
+  movementCount: number,
+  {lastBackupAt, backupPromptDismissedAt}: Settings,
+  now: Date,
+): boolean {
+  return (
+    movementCount >= BACKUP_PROMPT_MIN_MOVEMENTS &&
+    [lastBackupAt, backupPromptDismissedAt].every(
+      timestamp =>
+        timestamp === null ||
+        differenceInDays(now, timestamp) >= BACKUP_PROMPT_INTERVAL_DAYS,
+    )
+  );
+}

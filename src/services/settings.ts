@@ -1,0 +1,66 @@
+import {parseRecord} from '@ledger/fieldSchemas';
+import {
+  createInitialSettings,
+  settingsSchema,
+  type Settings,
+} from '@ledger/settings';
+import type {DeviceLocale, ServiceDependencies} from './dependencies';
+
+export type SettingsDependencies = Pick<
+  ServiceDependencies,
+  'repository' | 'settingsStore' | 'locale'
+>;
+
+/**
+ * An absent or invalid value gives the initial settings. Onboarding then asks
+ * for the currency again, and the ledger is untouched.
+ */
+function parseSettings(json: string | null, locale: DeviceLocale): Settings {
+  try {
+    return settingsSchema.parse(JSON.parse(json ?? ''));
+  } catch {
+    return createInitialSettings(locale);
+  }
+}
+
+export function loadSettings({
+  repository,
+  settingsStore,
+  locale,
+}: SettingsDependencies): Promise<Settings> {
+  return repository.read(async reader => {
+    const pendingJson = await reader.getPendingSettings();
+    return parseSettings(pendingJson ?? (await settingsStore.read()), locale);
+  });
+}
+
+/**
+ * Copies the settings that an import or erase committed with its data into the
+ * settings store. Until that succeeds, `loadSettings` prefers the pending ones.
+ */
+export async function applyPendingSettings({
+  repository,
+  settingsStore,
+}: SettingsDependencies): Promise<void> {
+  const pendingJson = await repository.read(reader =>
+    reader.getPendingSettings(),
+  );
+  if (pendingJson !== null) {
+    await settingsStore.write(pendingJson);
+    await repository.write(writer => writer.setPendingSettings(null));
+  }
+}
+
+export async function updateSettings(
+  dependencies: SettingsDependencies,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const {repository, settingsStore, locale} = dependencies;
+  await applyPendingSettings(dependencies);
+  // The repository's queue keeps two updates from overwriting each other.
+  await repository.read(async () => {
+    const current = parseSettings(await settingsStore.read(), locale);
+    const updated = parseRecord(settingsSchema, {...current, ...changes});
+    await settingsStore.write(JSON.stringify(updated));
+  });
+}

@@ -1,0 +1,63 @@
+import type {LedgerSnapshot, Movement} from '@ledger/entities';
+import {replayTrades} from '@ledger/holdings';
+import type {LedgerReader, LedgerWriter, MovementCursor} from './repository';
+
+const MOVEMENTS_PER_BATCH = 2000;
+
+/** Called after each batch with the number of movements done so far. */
+export type BatchCallback = (completedCount: number) => void | Promise<void>;
+
+export async function readSnapshot(
+  reader: LedgerReader,
+  onBatch?: BatchCallback,
+): Promise<LedgerSnapshot> {
+  const movements: Movement[] = [];
+  let cursor: MovementCursor | null = null;
+  do {
+    const page = await reader.listMovementsInEntryOrder({
+      limit: MOVEMENTS_PER_BATCH,
+      cursor,
+    });
+    movements.push(...page.movements);
+    cursor = page.nextCursor;
+    await onBatch?.(movements.length);
+  } while (cursor !== null);
+  return {...(await reader.getCatalog()), movements};
+}
+
+export async function insertMovementsInBatches(
+  writer: LedgerWriter,
+  movements: readonly Movement[],
+  onBatch?: BatchCallback,
+): Promise<void> {
+  for (let start = 0; start < movements.length; start += MOVEMENTS_PER_BATCH) {
+    const batch = movements.slice(start, start + MOVEMENTS_PER_BATCH);
+    await writer.insertMovements(batch);
+    await onBatch?.(start + batch.length);
+  }
+}
+
+/** Replaces the whole ledger with `snapshot`, which the caller has validated. */
+export async function writeSnapshot(
+  writer: LedgerWriter,
+  snapshot: LedgerSnapshot,
+  onBatch?: BatchCallback,
+): Promise<void> {
+  await writer.deleteAll();
+  for (const category of snapshot.categories) {
+    await writer.putCategory(category);
+  }
+  for (const goal of snapshot.goals) {
+    await writer.putGoal(goal);
+  }
+  for (const direction of snapshot.directions) {
+    await writer.putDirection(direction);
+  }
+  const trades = snapshot.movements.filter(({assetId}) => assetId !== null);
+  for (const asset of snapshot.assets) {
+    const assetTrades = trades.filter(({assetId}) => assetId === asset.id);
+    await writer.putAsset(asset);
+    await writer.putPosition(asset.id, replayTrades(assetTrades));
+  }
+  await insertMovementsInBatches(writer, snapshot.movements, onBatch);
+}
