@@ -1,5 +1,6 @@
 import type {Category, CategoryKind} from './entities';
 import {toNameKey} from './text';
+import {countMovements, type MovementSum} from './totals';
 
 export const PRESET_CATEGORIES = [
   {key: 'salary', kind: 'income', icon: 'briefcase'},
@@ -71,4 +72,23 @@ export function findCategoryByName(
 
 export function getNextSortOrder(categories: readonly Category[]): number {
   return Math.max(-1, ...categories.map(category => category.sortOrder)) + 1;
+}
+
+/** The result keeps the order of `categories`, so tiles rarely move. */
+export function pickMostUsedCategories(
+  categories: readonly Category[],
+  sums: readonly MovementSum[],
+  limit: number,
+): Category[] {
+  const mostUsed = categories
+    .map(category => ({
+      category,
+      useCount: countMovements(
+        sums.filter(sum => sum.referenceId === category.id),
+      ),
+    }))
+    .sort((left, right) => right.useCount - left.useCount)
+    .slice(0, limit)
+    .map(({category}) => category);
+  return categories.filter(category => mostUsed.includes(category));
 }

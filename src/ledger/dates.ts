@@ -39,6 +39,17 @@ export function toWallClockDate(value: OccurredAt | IsoDate): Date {
   return parseISO(value.slice(0, 16));
 }
 
+/** Keeps `current`, offset included, if the picker returned the same reading. */
+export function replaceWallClock(
+  current: OccurredAt,
+  picked: Date,
+): OccurredAt {
+  const replacement = toOccurredAt(picked);
+  return replacement === toOccurredAt(toWallClockDate(current))
+    ? current
+    : replacement;
+}
+
 export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
   return toIsoDate(addDays(parseISO(date), dayCount));
 }

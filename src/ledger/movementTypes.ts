@@ -51,6 +51,15 @@ export const MOVEMENT_RULES = {
 export type MovementType = keyof typeof MOVEMENT_RULES;
 export const MOVEMENT_TYPES = Object.keys(MOVEMENT_RULES) as MovementType[];
 
+/** The types that have a quick action. */
+export const EVERYDAY_TYPES = [
+  'income',
+  'expense',
+  'save_in',
+  'crypto_buy',
+  'invest_in',
+] as const satisfies readonly MovementType[];
+
 export const REFERENCE_FIELDS = {
   category: 'categoryId',
   goal: 'goalId',
@@ -63,6 +72,21 @@ export interface TypedAmount {
   type: MovementType;
   amount: Hundredths;
   fee: Hundredths | null;
+}
+
+/** The types that move money into or out of a goal, asset or direction. */
+export type ZoneMovementType = Extract<
+  MovementType,
+  `${'save' | 'crypto' | 'invest'}_${string}`
+>;
+
+export function isZoneType(type: MovementType): type is ZoneMovementType {
+  return MOVEMENT_RULES[type].zone !== 'balance';
+}
+
+/** True for a return from a goal, a sale, or a withdrawal from a direction. */
+export function isWithdrawalType(type: MovementType): boolean {
+  return isZoneType(type) && MOVEMENT_RULES[type].referenceSign < 0;
 }
 
 export function isTradeType(type: MovementType): boolean {

@@ -3,7 +3,7 @@ import {
   type PresetCategoryNames,
 } from '@ledger/categories';
 import type {ServiceDependencies} from './dependencies';
-import {applyPendingSettings} from './settings';
+import {applyPendingSettings, loadSettings} from './settings';
 
 /** Migrates the database, finishes an interrupted import and seeds categories. */
 export async function initializeStorage(
@@ -22,4 +22,12 @@ export async function initializeStorage(
       }
     });
   }
+}
+
+/** Loads what every screen needs. */
+export async function loadAppState(dependencies: ServiceDependencies) {
+  return {
+    settings: await loadSettings(dependencies),
+    catalog: await dependencies.repository.read(reader => reader.getCatalog()),
+  };
 }

@@ -1,0 +1,5 @@
+import type {Settings} from '@ledger/settings';
+import {createRequiredContext} from './createRequiredContext';
+
+export const [SettingsContext, useSettings] =
+  createRequiredContext<Settings>('SettingsContext');
