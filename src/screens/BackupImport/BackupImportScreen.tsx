@@ -1,0 +1,3 @@
+export function BackupImportScreen() {
+  return null;
+}

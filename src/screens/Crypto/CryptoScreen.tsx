@@ -1,0 +1,3 @@
+export function CryptoScreen() {
+  return null;
+}

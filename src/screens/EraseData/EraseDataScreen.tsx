@@ -1,0 +1,3 @@
+export function EraseDataScreen() {
+  return null;
+}
