@@ -1,0 +1,3 @@
+module.exports = function stopPreview() {
+  global.previewServer.stop();
+};
