@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useCatalog} from '@context/catalog';
+import {useCreatedRecordReturn} from '@hooks/useCreatedRecordReturn';
+import {useLedgerForm} from '@hooks/useLedgerForm';
+import {useRecordId} from '@hooks/useRecordId';
+import {assetSchema} from '@ledger/recordSchemas';
+import type {RootStackParamList} from '@navigation/routes';
+import {saveAsset} from '@services/assets';
+
+const assetFormSchema = assetSchema.pick({symbol: true, name: true});
+
+export function useAssetForm({
+  assetId,
+  isOpenedFromEntry,
+}: RootStackParamList['AssetForm']) {
+  const {t} = useTranslation();
+  const id = useRecordId(assetId);
+  const stored = useCatalog().assets.find(asset => asset.id === assetId);
+  const closeForm = useCreatedRecordReturn(
+    {kind: 'asset', id},
+    isOpenedFromEntry,
+  );
+  const {form, commit, saveError} = useLedgerForm({
+    schema: assetFormSchema,
+    defaultValues: {symbol: stored?.symbol ?? '', name: stored?.name ?? ''},
+  });
+
+  const submitAsset = form.handleSubmit(values =>
+    commit({
+      write: dependencies => saveAsset(dependencies, {id, ...values}),
+      successMessage: assetId
+        ? t('crypto.form.updated')
+        : t('crypto.form.added'),
+      navigate: closeForm,
+    }),
+  );
+
+  return {form, saveError, submitAsset};
+}
