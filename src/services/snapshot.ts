@@ -1,27 +1,35 @@
 import type {LedgerSnapshot, Movement} from '@ledger/entities';
 import {replayTrades} from '@ledger/holdings';
+import type {BatchCallback} from './progress';
 import type {LedgerReader, LedgerWriter, MovementCursor} from './repository';
 
 const MOVEMENTS_PER_BATCH = 2000;
 
-/** Called after each batch with the number of movements done so far. */
-export type BatchCallback = (completedCount: number) => void | Promise<void>;
-
-export async function readSnapshot(
+/** Passes every movement to `onMovements` in entry order, a batch at a time. */
+export async function readMovementsInBatches(
   reader: LedgerReader,
-  onBatch?: BatchCallback,
-): Promise<LedgerSnapshot> {
-  const movements: Movement[] = [];
+  onMovements: (movements: Movement[]) => void | Promise<void>,
+): Promise<void> {
   let cursor: MovementCursor | null = null;
   do {
     const page = await reader.listMovementsInEntryOrder({
       limit: MOVEMENTS_PER_BATCH,
       cursor,
     });
-    movements.push(...page.movements);
+    await onMovements(page.movements);
     cursor = page.nextCursor;
-    await onBatch?.(movements.length);
   } while (cursor !== null);
+}
+
+export async function readSnapshot(
+  reader: LedgerReader,
+  onBatch?: BatchCallback,
+): Promise<LedgerSnapshot> {
+  const movements: Movement[] = [];
+  await readMovementsInBatches(reader, batch => {
+    movements.push(...batch);
+    return onBatch?.(movements.length);
+  });
   return {...(await reader.getCatalog()), movements};
 }
 
