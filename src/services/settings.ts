@@ -5,6 +5,7 @@ import {
   type Settings,
 } from '@ledger/settings';
 import type {DeviceLocale, ServiceDependencies} from './dependencies';
+import type {LedgerReader} from './repository';
 
 export type SettingsDependencies = Pick<
   ServiceDependencies,
@@ -23,15 +24,21 @@ function parseSettings(json: string | null, locale: DeviceLocale): Settings {
   }
 }
 
-export function loadSettings({
-  repository,
-  settingsStore,
-  locale,
-}: SettingsDependencies): Promise<Settings> {
-  return repository.read(async reader => {
-    const pendingJson = await reader.getPendingSettings();
-    return parseSettings(pendingJson ?? (await settingsStore.read()), locale);
-  });
+/** For use inside a repository callback, so that settings and ledger agree. */
+export async function readSettings(
+  {settingsStore, locale}: SettingsDependencies,
+  reader: LedgerReader,
+): Promise<Settings> {
+  const pendingJson = await reader.getPendingSettings();
+  return parseSettings(pendingJson ?? (await settingsStore.read()), locale);
+}
+
+export function loadSettings(
+  dependencies: SettingsDependencies,
+): Promise<Settings> {
+  return dependencies.repository.read(reader =>
+    readSettings(dependencies, reader),
+  );
 }
 
 /**
