@@ -4,7 +4,7 @@ const ALLOWED_LAYERS = {
   constants: ['ledger'],
   services: ['ledger'],
   db: ['services', 'ledger'],
-  device: ['services', 'ledger', 'context'],
+  device: ['db', 'services', 'ledger', 'context', 'i18n'],
   i18n: ['services', 'ledger'],
   context: ['services', 'ledger', 'constants', 'i18n'],
   components: ['context', 'ledger', 'constants', 'i18n'],

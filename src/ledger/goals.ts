@@ -17,7 +17,9 @@ export interface GoalProgress {
   neededPerMonth: Hundredths | null;
 }
 
-export function getGoalStatus(goal: Goal, saved: Hundredths): GoalStatus {
+type GoalTerms = Pick<Goal, 'target' | 'deadline' | 'archived'>;
+
+export function getGoalStatus(goal: GoalTerms, saved: Hundredths): GoalStatus {
   if (goal.archived) {
     return 'archived';
   }
@@ -32,7 +34,7 @@ function countWholeMonths(from: IsoDate, to: IsoDate): number {
 }
 
 export function getGoalProgress(
-  goal: Goal,
+  goal: GoalTerms,
   saved: Hundredths,
   today: IsoDate,
 ): GoalProgress {

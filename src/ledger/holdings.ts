@@ -26,7 +26,7 @@ export const EMPTY_POSITION: Position = {
   lastTradeInstant: null,
 };
 
-function getQuantityEffect({id, type, quantity}: Trade): Decimal {
+export function getQuantityEffect({id, type, quantity}: Trade): Decimal {
   if (quantity === null) {
     throw new TypeError(`Movement ${id} of type ${type} has no quantity`);
   }
@@ -34,7 +34,7 @@ function getQuantityEffect({id, type, quantity}: Trade): Decimal {
 }
 
 /** Orders by instant. The sort is stable, so ties keep entry order. */
-function sortTimeline(tradesInEntryOrder: readonly Trade[]): Trade[] {
+export function sortTimeline(tradesInEntryOrder: readonly Trade[]): Trade[] {
   return tradesInEntryOrder
     .map(trade => ({trade, instant: getInstant(trade.occurredAt)}))
     .sort((left, right) => left.instant - right.instant)

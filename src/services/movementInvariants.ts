@@ -8,6 +8,7 @@ import {
   replayTrades,
   type Position,
 } from '@ledger/holdings';
+import type {Hundredths} from '@ledger/money';
 import {
   getBalanceEffect,
   getReference,
@@ -130,11 +131,22 @@ export async function enforceReferenceInvariants(
   }
 }
 
+/** A write that lowers the balance to below zero needs a confirmation. */
+export function assertBalanceConfirmed(
+  balance: Hundredths,
+  balanceChange: Hundredths,
+  {allowNegativeBalance = false}: WriteOptions,
+): void {
+  if (balanceChange < 0 && balance < 0 && !allowNegativeBalance) {
+    throw new LedgerError({code: 'negativeBalance', balance});
+  }
+}
+
 /** Checks the whole ledger after `changes` were written. */
 export async function assertLedgerTotals(
   reader: LedgerReader,
   changes: readonly MovementChange[],
-  {allowNegativeBalance = false}: WriteOptions,
+  options: WriteOptions,
 ): Promise<void> {
   const sums = await reader.sumMovements({});
   assertTotalsInRange(sums);
@@ -146,7 +158,5 @@ export async function assertLedgerTotals(
       (before ? getBalanceEffect(before) : 0),
     0,
   );
-  if (balanceChange < 0 && balance < 0 && !allowNegativeBalance) {
-    throw new LedgerError({code: 'negativeBalance', balance});
-  }
+  assertBalanceConfirmed(balance, balanceChange, options);
 }

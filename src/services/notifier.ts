@@ -25,6 +25,8 @@ export interface Notifier {
     notification: ScheduledNotification,
     channelName: string,
   ): Promise<void>;
+  /** The ids of the notifications that are scheduled and not yet delivered. */
+  listPendingIds(): Promise<string[]>;
   cancel(notificationIds: string[]): Promise<void>;
   /** Removes every pending and displayed notification. */
   cancelAll(): Promise<void>;

@@ -60,8 +60,10 @@ export interface LedgerReader {
   ): Promise<MovementPage>;
   /** Oldest entry first. Pass the previous page's cursor to continue. */
   listMovementsInEntryOrder(page: PageRequest): Promise<MovementPage>;
-  /** In entry order. */
-  listTrades(assetId: string): Promise<Movement[]>;
+  /** The local dates of the first and the last movement. Null without any. */
+  getMovementDateRange(): Promise<DateRange | null>;
+  /** In entry order. `fromDate` leaves out trades with an earlier local date. */
+  listTrades(assetId: string, fromDate?: IsoDate): Promise<Movement[]>;
   /** Most repeated first, then most recent. Archived categories are left out. */
   listRepeatedMovements(
     range: DateRange,

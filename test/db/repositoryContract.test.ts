@@ -194,6 +194,30 @@ describe.each([
     ]);
   });
 
+  it("lists an asset's trades from a date, in entry order", async () => {
+    const trades = ['12', '09', '10'].map(day =>
+      buildTrade('crypto_buy', '1', '5', {
+        id: day,
+        occurredAt: `2027-03-${day}T12:00:00+01:00`,
+      }),
+    );
+    await storeLedger(trades);
+    const listed = await repository.read(reader =>
+      reader.listTrades('btc', '2027-03-10'),
+    );
+    expect(listed.map(({id}) => id)).toEqual(['12', '10']);
+  });
+
+  it('reports the dates of the earliest and the latest movement', async () => {
+    await storeLedger([
+      buildMovement('income', 1),
+      buildMovement('income', 1, {occurredAt: '2025-06-01T12:00:00+02:00'}),
+    ]);
+    expect(
+      await repository.read(reader => reader.getMovementDateRange()),
+    ).toEqual({from: '2025-06-01', to: '2027-03-10'});
+  });
+
   it('has no sum for a type whose last movement was deleted', async () => {
     await storeLedger([buildMovement('save_in', 1_00)]);
     await repository.write(writer =>

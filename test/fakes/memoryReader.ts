@@ -131,8 +131,16 @@ export function createMemoryReader(state: MemoryState): LedgerReader {
         limit,
       ),
 
-    listTrades: async id =>
-      filterRows({reference: {kind: 'asset', id}}).map(row => row.movement),
+    getMovementDateRange: async () => {
+      const dates = state.rows.map(row => toCursor(row).localDate).sort();
+      const [from, to] = [dates[0], dates[dates.length - 1]];
+      return from && to ? {from, to} : null;
+    },
+
+    listTrades: async (id, fromDate = '') =>
+      filterRows({reference: {kind: 'asset', id}})
+        .map(row => row.movement)
+        .filter(trade => getLocalDate(trade.occurredAt) >= fromDate),
 
     listRepeatedMovements: async (range, limit) =>
       groupRows(

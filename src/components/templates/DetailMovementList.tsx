@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, Ref} from 'react';
 import type {Catalog, Movement} from '@ledger/entities';
 import {CardSegment} from '../atoms/Card';
 import {MovementRow} from '../molecules/MovementRow';
@@ -11,6 +12,7 @@ interface DetailMovementListProps {
   catalog: Catalog;
   onMovementPress(movement: Movement): void;
   onEndReached(): void;
+  ref?: Ref<FlashListRef<Movement>>;
 }
 
 /** The body of a goal's, asset's or direction's screen. */

@@ -1,5 +1,6 @@
 import type {Movement} from '@ledger/entities';
 import type {MovementFilter} from '@ledger/movementFilter';
+import type {DateRange} from '@ledger/periods';
 import type {
   LedgerReader,
   MovementCursor,
@@ -9,6 +10,7 @@ import type {
 import type {SqlDriver} from '../sqlDriver';
 import {
   buildContentConditions,
+  buildTypeConditions,
   createFragment,
   getMatchingTypes,
   joinConditions,
@@ -105,13 +107,30 @@ export function createMovementListQueries(driver: SqlDriver) {
       return toPage(rows, limit);
     },
 
-    listTrades: assetId =>
-      driver.execute<Movement>(
+    async getMovementDateRange() {
+      // SQLite seeks the index only for a lone min() or max().
+      const [range] = await driver.execute<DateRange>(
+        `SELECT (SELECT min(local_date) FROM movements) AS "from",
+           (SELECT max(local_date) FROM movements) AS "to"
+         WHERE EXISTS (SELECT 1 FROM movements)`,
+      );
+      return range ?? null;
+    },
+
+    listTrades(assetId, fromDate = '') {
+      const filter = {reference: {kind: 'asset', id: assetId}} as const;
+      const {sql, parameters} = joinConditions([
+        ...buildContentConditions(filter),
+        ...buildTypeConditions(filter),
+        createFragment('local_date >= ?', fromDate),
+      ]);
+      return driver.execute<Movement>(
         `SELECT ${MOVEMENT_COLUMNS}
          FROM movements INDEXED BY movements_by_asset_id
-         WHERE asset_id = ? ORDER BY sequence`,
-        [assetId],
-      ),
+         WHERE ${sql} ORDER BY sequence`,
+        parameters,
+      );
+    },
 
     listRepeatedMovements: ({from, to}, limit) =>
       driver.execute<RepeatedMovement>(
