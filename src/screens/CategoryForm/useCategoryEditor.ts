@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {useDialog} from '@components/organisms/DialogProvider';
+import {useCatalog} from '@context/catalog';
+import {useLedgerForm} from '@hooks/useLedgerForm';
+import {useRecordId} from '@hooks/useRecordId';
+import {getActiveCategories} from '@ledger/categories';
+import {categorySchema} from '@ledger/recordSchemas';
+import type {RootStackParamList} from '@navigation/routes';
+import {saveCategory, setCategoryArchived} from '@services/categories';
+
+const FORM_SCHEMA = categorySchema.pick({name: true, icon: true});
+const DEFAULT_ICON = 'shape';
+
+export function useCategoryEditor({
+  kind,
+  categoryId,
+}: RootStackParamList['CategoryForm']) {
+  const {t} = useTranslation();
+  const {categories} = useCatalog();
+  const showDialog = useDialog();
+  const id = useRecordId(categoryId);
+  const stored = categories.find(category => category.id === categoryId);
+  const {form, commit, saveError} = useLedgerForm({
+    schema: FORM_SCHEMA,
+    defaultValues: {
+      name: stored?.name ?? '',
+      icon: stored?.icon ?? DEFAULT_ICON,
+    },
+  });
+
+  const submitCategory = form.handleSubmit(fields =>
+    commit({
+      write: dependencies => saveCategory(dependencies, {id, kind, ...fields}),
+      successMessage: t('settings.categories.saved'),
+    }),
+  );
+
+  async function archiveCategory() {
+    if (getActiveCategories(categories, kind).length === 1) {
+      await showDialog({
+        title: t('errors.lastActiveCategory'),
+        message: t('settings.categories.lastActiveHint'),
+        actions: [],
+        cancelLabel: t('settings.categories.acknowledge'),
+      });
+      return;
+    }
+    const isConfirmed = await showDialog({
+      title: t('settings.categories.archiveTitle', {name: stored?.name}),
+      message: t('settings.categories.archiveMessage'),
+      actions: [{value: true, label: t('common.archive')}],
+    });
+    if (isConfirmed) {
+      await commit({
+        write: dependencies =>
+          setCategoryArchived(dependencies, {id, archived: true}),
+        successMessage: t('settings.categories.archived'),
+      });
+    }
+  }
+
+  return {form, saveError, submitCategory, archiveCategory};
+}
