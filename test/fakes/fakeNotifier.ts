@@ -8,6 +8,7 @@ import type {
 /** Records what is scheduled. `promptAnswer` is what the system prompt returns. */
 export function createFakeNotifier() {
   const listeners = new Set<(target: NotificationTarget) => void>();
+  let launchTarget: NotificationTarget | null = null;
   const notifier = {
     permission: 'undetermined' as PermissionStatus,
     promptAnswer: 'granted' as PermissionStatus,
@@ -27,6 +28,7 @@ export function createFakeNotifier() {
     async schedule(notification: ScheduledNotification) {
       notifier.pending.set(notification.id, notification);
     },
+    listPendingIds: async () => [...notifier.pending.keys()],
     async cancel(notificationIds: string[]) {
       notificationIds.forEach(id => notifier.pending.delete(id));
     },
@@ -35,11 +37,17 @@ export function createFakeNotifier() {
     },
     subscribeToPress(listener: (target: NotificationTarget) => void) {
       listeners.add(listener);
+      if (launchTarget) {
+        listener(launchTarget);
+        launchTarget = null;
+      }
       return () => {
         listeners.delete(listener);
       };
     },
+    /** Before the app has started, this is the tap that launches it. */
     pressNotification(target: NotificationTarget) {
+      launchTarget = listeners.size === 0 ? target : null;
       listeners.forEach(listener => listener(target));
     },
   };
