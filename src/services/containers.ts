@@ -1,3 +1,7 @@
+import {
+  getContainerTotals,
+  type ContainerTotals,
+} from '@ledger/containerTotals';
 import type {Direction, Goal} from '@ledger/entities';
 import {requireRecord} from '@ledger/errors';
 import {parseRecord} from '@ledger/fieldSchemas';
@@ -19,6 +23,15 @@ export interface DeletionImpact {
   movementCount: number;
   balanceChange: Hundredths;
   balanceAfter: Hundredths;
+}
+
+export function loadContainerTotals(
+  {repository}: LedgerDependencies,
+  reference: ContainerReference,
+): Promise<ContainerTotals> {
+  return repository.read(async reader =>
+    getContainerTotals(await reader.sumMovements({reference}), reference.id),
+  );
 }
 
 /** Creates the goal, or updates the one with the same id. */
