@@ -9,6 +9,8 @@ import type {Hundredths} from '@ledger/money';
 import {directionSchema, goalSchema} from '@ledger/recordSchemas';
 import {countMovements, getBalanceChange} from '@ledger/totals';
 import type {LedgerDependencies} from './dependencies';
+import {assertBalanceConfirmed, type WriteOptions} from './movementInvariants';
+import type {LedgerReader} from './repository';
 
 /** A goal or a direction. */
 export interface ContainerReference {
@@ -93,29 +95,37 @@ export function setContainerArchived(
   });
 }
 
+async function getDeletionImpact(
+  reader: LedgerReader,
+  reference: ContainerReference,
+): Promise<DeletionImpact> {
+  const containerSums = await reader.sumMovements({reference});
+  const balance = getBalanceChange(await reader.sumMovements({}));
+  const balanceAfter = balance - getBalanceChange(containerSums);
+  return {
+    movementCount: countMovements(containerSums),
+    balanceChange: balanceAfter - balance,
+    balanceAfter,
+  };
+}
+
 /** Returns what the person must confirm before `deleteContainer`. */
 export function loadDeletionImpact(
   {repository}: LedgerDependencies,
   reference: ContainerReference,
 ): Promise<DeletionImpact> {
-  return repository.read(async reader => {
-    const containerSums = await reader.sumMovements({reference});
-    const balance = getBalanceChange(await reader.sumMovements({}));
-    const balanceAfter = balance - getBalanceChange(containerSums);
-    return {
-      movementCount: countMovements(containerSums),
-      balanceChange: balanceAfter - balance,
-      balanceAfter,
-    };
-  });
+  return repository.read(reader => getDeletionImpact(reader, reference));
 }
 
 /** Deletes the goal or direction together with its movements. */
 export function deleteContainer(
   {repository}: LedgerDependencies,
   reference: ContainerReference,
+  options: WriteOptions = {},
 ): Promise<void> {
   return repository.write(async writer => {
+    const impact = await getDeletionImpact(writer, reference);
+    assertBalanceConfirmed(impact.balanceAfter, impact.balanceChange, options);
     await writer.deleteMovementsByReference(reference);
     await writer.deleteRecord(reference);
   });
