@@ -33,6 +33,13 @@ export function saveCategory(
   });
 }
 
+export function isLastActiveCategory(
+  categories: readonly Category[],
+  {id, kind}: Pick<Category, 'id' | 'kind'>,
+): boolean {
+  return getActiveCategories(categories, kind).every(other => other.id === id);
+}
+
 export function setCategoryArchived(
   {repository}: LedgerDependencies,
   {id, archived}: Pick<Category, 'id' | 'archived'>,
@@ -40,8 +47,7 @@ export function setCategoryArchived(
   return repository.write(async writer => {
     const {categories} = await writer.getCatalog();
     const category = requireRecord(categories.find(record => record.id === id));
-    const active = getActiveCategories(categories, category.kind);
-    if (archived && active.every(other => other.id === id)) {
+    if (archived && isLastActiveCategory(categories, category)) {
       throw new LedgerError({code: 'lastActiveCategory'});
     }
     await writer.putCategory({...category, archived});

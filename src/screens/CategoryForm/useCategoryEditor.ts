@@ -3,10 +3,13 @@ import {useDialog} from '@components/organisms/DialogProvider';
 import {useCatalog} from '@context/catalog';
 import {useLedgerForm} from '@hooks/useLedgerForm';
 import {useRecordId} from '@hooks/useRecordId';
-import {getActiveCategories} from '@ledger/categories';
 import {categorySchema} from '@ledger/recordSchemas';
 import type {RootStackParamList} from '@navigation/routes';
-import {saveCategory, setCategoryArchived} from '@services/categories';
+import {
+  isLastActiveCategory,
+  saveCategory,
+  setCategoryArchived,
+} from '@services/categories';
 
 const FORM_SCHEMA = categorySchema.pick({name: true, icon: true});
 const DEFAULT_ICON = 'shape';
@@ -36,7 +39,7 @@ export function useCategoryEditor({
   );
 
   async function archiveCategory() {
-    if (getActiveCategories(categories, kind).length === 1) {
+    if (isLastActiveCategory(categories, {id, kind})) {
       await showDialog({
         title: t('errors.lastActiveCategory'),
         message: t('settings.categories.lastActiveHint'),
@@ -45,9 +48,12 @@ export function useCategoryEditor({
       });
       return;
     }
+    const explanation = t('settings.categories.archiveMessage');
     const isConfirmed = await showDialog({
       title: t('settings.categories.archiveTitle', {name: stored?.name}),
-      message: t('settings.categories.archiveMessage'),
+      message: form.formState.isDirty
+        ? `${explanation} ${t('settings.categories.unsavedChanges')}`
+        : explanation,
       actions: [{value: true, label: t('common.archive')}],
     });
     if (isConfirmed) {
