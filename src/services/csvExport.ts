@@ -1,0 +1,47 @@
+import {formatCsvHeader, formatCsvRows} from '@ledger/csv/exportFormat';
+import {toIsoDate} from '@ledger/dates';
+import type {MovementFilter} from '@ledger/movementFilter';
+import type {ServiceDependencies} from './dependencies';
+import {forEachMovementPage} from './movementPages';
+import {discardTemporaryFiles} from './textFiles';
+
+export interface CsvExportRequest {
+  filter: MovementFilter;
+  currency: string;
+}
+
+/** Lists the matching movements oldest first. Resolves to null if none match. */
+export function createCsvText(
+  {repository}: Pick<ServiceDependencies, 'repository'>,
+  {filter, currency}: CsvExportRequest,
+): Promise<string | null> {
+  return repository.read(async reader => {
+    const context = {catalog: await reader.getCatalog(), currency};
+    const pageTexts: string[] = [];
+    await forEachMovementPage(reader, filter, movements => {
+      pageTexts.unshift(formatCsvRows([...movements].reverse(), context));
+    });
+    const rowsText = pageTexts.join('');
+    return rowsText === '' ? null : formatCsvHeader() + rowsText;
+  });
+}
+
+export async function exportCsvFile(
+  dependencies: Pick<
+    ServiceDependencies,
+    'repository' | 'fileAccess' | 'clock'
+  >,
+  request: CsvExportRequest,
+): Promise<'saved' | 'cancelled' | 'empty'> {
+  const text = await createCsvText(dependencies, request);
+  if (text === null) {
+    return 'empty';
+  }
+  return dependencies.fileAccess
+    .saveFile({
+      name: `fourfold-movements-${toIsoDate(dependencies.clock.now())}.csv`,
+      mimeType: 'text/csv',
+      text,
+    })
+    .finally(() => discardTemporaryFiles(dependencies));
+}
