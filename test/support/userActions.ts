@@ -15,7 +15,11 @@ export async function flushUpdates(): Promise<void> {
 /** The last match is the topmost: a dialog renders after its screen. */
 async function pressControl(role: string, name: Name): Promise<void> {
   const controls = await screen.findAllByRole(role, {name});
-  fireEvent.press(controls[controls.length - 1]!);
+  // A name also matches a control's inner text, so an exact label comes first.
+  const labelled = controls.filter(
+    ({props}) => props.accessibilityLabel === name,
+  );
+  fireEvent.press((labelled.at(-1) ?? controls.at(-1))!);
   await flushUpdates();
 }
 

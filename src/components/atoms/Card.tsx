@@ -45,7 +45,7 @@ export function CardSegment({isFirst, isLast, children}: CardSegmentProps) {
       style={[
         {backgroundColor: colors.surface},
         isFirst && styles.firstSegment,
-        isLast && styles.lastSegment,
+        isLast ? styles.lastSegment : styles.continuedSegment,
       ]}>
       {children}
     </View>
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
     paddingTop: SPACING.tiny,
   },
+  // FlashList positions rows to within a pixel, so each one overlaps the next.
+  continuedSegment: {paddingBottom: 1, marginBottom: -1},
   lastSegment: {
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

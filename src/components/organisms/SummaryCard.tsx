@@ -14,6 +14,7 @@ export interface SummaryFigure {
   label: string;
   amount: Hundredths;
   signMode?: SignMode;
+  testID?: string;
 }
 
 interface SummaryCardProps {
@@ -59,6 +60,7 @@ export function SummaryCard({
               label={figure.label}
               labelColor="onBrandMuted">
               <Amount
+                testID={figure.testID}
                 value={figure.amount}
                 signMode={figure.signMode}
                 color="onBrand"

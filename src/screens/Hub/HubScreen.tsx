@@ -16,6 +16,7 @@ import {getIsoMonth} from '@ledger/dates';
 import type {TabScreenProps} from '@navigation/routes';
 import {loadHubSummary} from '@services/hub';
 import {AllocationChart} from './partials/AllocationChart';
+import {BackupPrompt} from './partials/BackupPrompt';
 import {FirstMovementPrompt} from './partials/FirstMovementPrompt';
 import {QuickActions} from './partials/QuickActions';
 import {RepeatChips} from './partials/RepeatChips';
@@ -62,10 +63,12 @@ export function HubScreen({navigation}: TabScreenProps<'Hub'>) {
                     month: formatMonthName(getIsoMonth(today)),
                   }),
                   amount: summary.monthCashFlow.income,
+                  testID: 'hub-month-income',
                 },
                 {
                   label: t('hub.monthExpenses'),
                   amount: summary.monthCashFlow.expenses,
+                  testID: 'hub-month-expenses',
                 },
               ]}
             />
@@ -77,6 +80,7 @@ export function HubScreen({navigation}: TabScreenProps<'Hub'>) {
             ) : (
               <>
                 <AllocationChart zoneTotals={summary.zoneTotals} />
+                <BackupPrompt movementCount={summary.movementCount} />
                 <SectionHeader
                   title={t('hub.latest')}
                   action={{
