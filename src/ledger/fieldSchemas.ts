@@ -23,9 +23,12 @@ export function withReason(reason: ValidationCode) {
   return {error: reason};
 }
 
+/** With the `u` flag, a surrogate pair is one code point and does not match. */
+const UNPAIRED_SURROGATE = /[\ud800-\udfff]/u;
+
 /** SQLite bindings cut text at NUL and replace unpaired surrogates. */
-function isStorableCharacter(character: string): boolean {
-  return character !== '\0' && !/^[\ud800-\udfff]$/.test(character);
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !UNPAIRED_SURROGATE.test(text);
 }
 
 function createTextSchema(maxLength: number, tooLongReason: ValidationCode) {
@@ -33,13 +36,11 @@ function createTextSchema(maxLength: number, tooLongReason: ValidationCode) {
     .string(withReason('invalidValue'))
     .trim()
     .refine(
-      text => countCharacters(text) <= maxLength,
+      // Counting code points is slow, and there are at most `length` of them.
+      text => text.length <= maxLength || countCharacters(text) <= maxLength,
       withReason(tooLongReason),
     )
-    .refine(
-      text => Array.from(text).every(isStorableCharacter),
-      withReason('invalidCharacter'),
-    );
+    .refine(isStorableText, withReason('invalidCharacter'));
 }
 
 function createDecimalSchema(decimalPlaces: number) {

@@ -49,13 +49,17 @@ export async function applyPendingSettings({
   repository,
   settingsStore,
 }: SettingsDependencies): Promise<void> {
-  const pendingJson = await repository.read(reader =>
-    reader.getPendingSettings(),
-  );
-  if (pendingJson !== null) {
-    await settingsStore.write(pendingJson);
-    await repository.write(writer => writer.setPendingSettings(null));
+  if ((await repository.read(reader => reader.getPendingSettings())) === null) {
+    return;
   }
+  // One transaction, so that a concurrent call cannot copy them over an update.
+  await repository.write(async writer => {
+    const pendingJson = await writer.getPendingSettings();
+    if (pendingJson !== null) {
+      await settingsStore.write(pendingJson);
+      await writer.setPendingSettings(null);
+    }
+  });
 }
 
 export async function updateSettings(

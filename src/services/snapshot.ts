@@ -1,9 +1,10 @@
 import type {LedgerSnapshot, Movement} from '@ledger/entities';
 import {replayTrades} from '@ledger/holdings';
+import {groupMovementsByReference} from '@ledger/movementGroups';
 import type {BatchCallback} from './progress';
 import type {LedgerReader, LedgerWriter, MovementCursor} from './repository';
 
-const MOVEMENTS_PER_BATCH = 2000;
+export const MOVEMENTS_PER_BATCH = 2000;
 
 /** Passes every movement to `onMovements` in entry order, a batch at a time. */
 export async function readMovementsInBatches(
@@ -61,11 +62,11 @@ export async function writeSnapshot(
   for (const direction of snapshot.directions) {
     await writer.putDirection(direction);
   }
-  const trades = snapshot.movements.filter(({assetId}) => assetId !== null);
+  const movementsByReference = groupMovementsByReference(snapshot.movements);
   for (const asset of snapshot.assets) {
-    const assetTrades = trades.filter(({assetId}) => assetId === asset.id);
+    const trades = movementsByReference.get(asset.id) ?? [];
     await writer.putAsset(asset);
-    await writer.putPosition(asset.id, replayTrades(assetTrades));
+    await writer.putPosition(asset.id, replayTrades(trades));
   }
   await insertMovementsInBatches(writer, snapshot.movements, onBatch);
 }

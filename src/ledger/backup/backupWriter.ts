@@ -2,7 +2,7 @@ import type {Catalog, Goal, Movement} from '../entities';
 import {getGoalStatus} from '../goals';
 import type {Settings} from '../settings';
 import {getReferenceTotal, type MovementSum} from '../totals';
-import {BACKUP_APP_NAME, BACKUP_SCHEMA_VERSION} from './format';
+import {BACKUP_APP_NAME, BACKUP_SCHEMA_VERSION, omitNullFields} from './format';
 
 const RECORD_SEPARATOR = ',\n';
 
@@ -14,17 +14,6 @@ export interface BackupContent {
   sums: readonly MovementSum[];
   /** The results of `serializeMovements`, in entry order. */
   movementBatches: readonly string[];
-}
-
-/** Null fields are left out, which makes a typical movement a quarter smaller. */
-function omitNullFields(record: object): Record<string, unknown> {
-  const fields: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(record)) {
-    if (value !== null) {
-      fields[name] = value;
-    }
-  }
-  return fields;
 }
 
 /** U+FFFD is escaped, because the reader takes a literal one for a decoding error. */

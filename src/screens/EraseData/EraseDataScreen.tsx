@@ -1,3 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/atoms/Button';
+import {Notice} from '@components/molecules/Notice';
+import {TextField} from '@components/molecules/TextField';
+import {RecordCountTable} from '@components/organisms/RecordCountTable';
+import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {ScreenLayout} from '@components/templates/ScreenLayout';
+import {ScreenScroll} from '@components/templates/ScreenScroll';
+import {useStoredRecordCounts} from '@hooks/useStoredRecordCounts';
+import {BackupFirstCard} from './partials/BackupFirstCard';
+import {CONFIRMATION_WORD, useEraseData} from './useEraseData';
+
 export function EraseDataScreen() {
-  return null;
+  const {t} = useTranslation();
+  const counts = useStoredRecordCounts();
+  const {
+    confirmation,
+    setConfirmation,
+    isConfirmed,
+    isMistyped,
+    status,
+    confirmErase,
+  } = useEraseData();
+  const isErasing = status === 'erasing';
+
+  return (
+    <ScreenLayout variant="detail" title={t('backup.erase.title')}>
+      <ScreenScroll>
+        <Notice kind="warning" message={t('backup.erase.warning')} />
+        <RecordCountTable
+          title={t('backup.erase.records')}
+          columns={[{counts}]}
+        />
+        <BackupFirstCard disabled={isErasing} />
+      </ScreenScroll>
+      <ScreenFooter error={status === 'failed' ? t('errors.saveFailed') : null}>
+        <TextField
+          label={t('backup.erase.confirmation', {word: CONFIRMATION_WORD})}
+          value={confirmation}
+          onChangeText={setConfirmation}
+          error={
+            isMistyped
+              ? t('backup.erase.mistyped', {word: CONFIRMATION_WORD})
+              : undefined
+          }
+          readOnly={isErasing}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <Button
+          label={t('backup.erase.confirm')}
+          variant="destructive"
+          disabled={!isConfirmed}
+          isBusy={isErasing}
+          onPress={confirmErase}
+        />
+      </ScreenFooter>
+    </ScreenLayout>
+  );
 }

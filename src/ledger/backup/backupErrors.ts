@@ -1,0 +1,79 @@
+import type {IsoDate} from '../dates';
+import type {CategoryKind} from '../entities';
+import type {ValidationCode} from '../errors';
+import type {RecordList} from './format';
+
+const MAX_LABEL_LENGTH = 40;
+/** The fields by which a person can find a record in the file, best first. */
+const LABEL_FIELDS = ['symbol', 'name', 'occurredAt'];
+
+export interface RecordLocation {
+  list: RecordList;
+  index: number;
+  /** The record's symbol, name or date as the file has it. */
+  label: string | null;
+}
+
+/** `duplicateValue`: an earlier record has the same id, name or symbol. */
+export type FieldProblemReason = ValidationCode | 'duplicateValue';
+
+export type BackupProblem =
+  | {
+      code:
+        | 'tooLarge'
+        | 'unreadable'
+        | 'empty'
+        | 'notBackup'
+        | 'invalidJson'
+        | 'invalidEncoding'
+        | 'totalTooLarge';
+    }
+  | {code: 'unsupportedVersion'; version: number}
+  | {code: 'noActiveCategory'; kind: CategoryKind}
+  /** `record` is null for a field outside the lists, such as a setting. */
+  | {
+      code: 'invalidField';
+      record: RecordLocation | null;
+      field: string;
+      reason: FieldProblemReason;
+    }
+  | {
+      code: 'invalidRecord' | 'overdrawn' | 'valueTooLarge';
+      record: RecordLocation;
+    }
+  | {code: 'oversold'; record: RecordLocation; date: IsoDate};
+
+/** A file that cannot be imported. Nothing has changed. */
+export class BackupError extends Error {
+  readonly problem: BackupProblem;
+
+  constructor(problem: BackupProblem) {
+    super(`Backup rejected: ${JSON.stringify(problem)}`);
+    this.name = 'BackupError';
+    this.problem = problem;
+  }
+}
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function locateRecord(
+  list: RecordList,
+  index: number,
+  record: unknown,
+): RecordLocation {
+  const fields = isJsonObject(record) ? record : {};
+  const label = LABEL_FIELDS.map(field => fields[field]).find(
+    value => typeof value === 'string',
+  );
+  return {list, index, label: label?.slice(0, MAX_LABEL_LENGTH).trim() || null};
+}
+
+export function createBackupFieldError(
+  record: RecordLocation | null,
+  field: string,
+  reason: FieldProblemReason,
+): BackupError {
+  return new BackupError({code: 'invalidField', record, field, reason});
+}
