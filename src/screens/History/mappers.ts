@@ -51,7 +51,8 @@ function toDayItems({date, total, movements}: Day): TimelineItem[] {
     {kind: 'day', key: `day:${date}`, date, total},
     ...movements.map((movement, index): TimelineItem => ({
       kind: 'movement',
-      key: `movement:${movement.id}`,
+      // A new date makes a new key, so the list does not scroll after the row.
+      key: `movement:${movement.occurredAt}:${movement.id}`,
       movement,
       isFirst: index === 0,
       isLast: index === movements.length - 1,

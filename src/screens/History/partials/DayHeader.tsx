@@ -2,10 +2,19 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {SPACING} from '@constants/tokens';
 import {useFormatter} from '@context/formatter';
+import {useTheme} from '@context/theme';
 import type {IsoDate} from '@ledger/dates';
 import type {Hundredths} from '@ledger/money';
 
-export function DayHeader({date, total}: {date: IsoDate; total: Hundredths}) {
+interface DayHeaderProps {
+  date: IsoDate;
+  total: Hundredths;
+  /** True for the copy that stays at the top, outside the list's padding. */
+  isSticky: boolean;
+}
+
+export function DayHeader({date, total, isSticky}: DayHeaderProps) {
+  const {colors} = useTheme();
   const {formatAmount, formatDayHeading} = useFormatter();
   const dateText = formatDayHeading(date);
   const totalText = formatAmount(total, 'always');
@@ -14,7 +23,12 @@ export function DayHeader({date, total}: {date: IsoDate; total: Hundredths}) {
       accessible
       role="heading"
       aria-label={`${dateText}, ${totalText}`}
-      style={styles.header}>
+      aria-hidden={isSticky}
+      style={[
+        styles.header,
+        {backgroundColor: colors.background},
+        isSticky && styles.sticky,
+      ]}>
       <AppText variant="captionStrong" color="textMuted" style={styles.date}>
         {dateText}
       </AppText>
@@ -34,5 +48,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.small,
     paddingHorizontal: SPACING.tiny,
   },
+  sticky: {paddingHorizontal: SPACING.gutter + SPACING.tiny},
   date: {flex: 1},
 });

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {Keyboard} from 'react-native';
 import {CardSegment} from '@components/atoms/Card';
 import {MovementRow} from '@components/molecules/MovementRow';
@@ -26,6 +26,10 @@ export function TimelineList({items, filter, onEndReached}: TimelineListProps) {
   const catalog = useCatalog();
   const editMovement = useMovementEditor();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const dayIndices = useMemo(
+    () => items.flatMap((item, index) => (item.kind === 'day' ? [index] : [])),
+    [items],
+  );
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -33,12 +37,18 @@ export function TimelineList({items, filter, onEndReached}: TimelineListProps) {
   }, [filter]);
 
   const renderItem = useCallback(
-    ({item}: ListRenderItemInfo<TimelineItem>) => {
+    ({item, target}: ListRenderItemInfo<TimelineItem>) => {
       switch (item.kind) {
         case 'totals':
           return <TotalsBar totals={item.totals} />;
         case 'day':
-          return <DayHeader date={item.date} total={item.total} />;
+          return (
+            <DayHeader
+              date={item.date}
+              total={item.total}
+              isSticky={target === 'StickyHeader'}
+            />
+          );
         case 'movement':
           return (
             <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
@@ -62,6 +72,7 @@ export function TimelineList({items, filter, onEndReached}: TimelineListProps) {
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       renderItem={renderItem}
+      stickyHeaderIndices={dayIndices}
       onEndReached={onEndReached}
       onScrollBeginDrag={Keyboard.dismiss}
     />
