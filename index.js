@@ -3,6 +3,7 @@ import {AppRegistry} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createDeviceDependencies} from '@device/deviceDependencies';
 import {getDeviceLocale} from '@device/deviceLocale';
+import {refreshReminders} from '@hooks/refreshReminders';
 import {name as appName} from './app.json';
 import {App} from './src/App';
 
@@ -23,6 +24,6 @@ function Root() {
 }
 
 deviceDependencies.notifier.registerEventHandlers({
-  onDelivery: async () => {},
+  onDelivery: () => refreshReminders(getCurrentDependencies()),
 });
 AppRegistry.registerComponent(appName, () => Root);

@@ -18,6 +18,8 @@ import {createPressDispatcher, toNotificationData} from './notificationPresses';
 const CHANNEL_ID = 'reminders';
 /** A drawable in android/app/src/main/res. */
 const SMALL_ICON = 'ic_notification';
+/** The balance zone's fill. Android adapts it to a dark notification shade. */
+const SMALL_ICON_COLOR = '#4B47E0';
 /** notifee throws on a timestamp that has passed when it is validated. */
 const MINIMUM_DELAY_MS = 1000;
 
@@ -62,6 +64,7 @@ async function scheduleNotification(
       android: {
         channelId: CHANNEL_ID,
         smallIcon: SMALL_ICON,
+        color: SMALL_ICON_COLOR,
         // Without a press action, a press does not open the app.
         pressAction: {id: 'default'},
         style: {type: AndroidStyle.BIGTEXT, text: body},
@@ -100,6 +103,7 @@ export function createNotifeeNotifier(): NotifeeNotifier {
         ? Linking.openSettings()
         : notifee.openNotificationSettings(),
     schedule: scheduleNotification,
+    listPendingIds: () => notifee.getTriggerNotificationIds(),
     cancel: notificationIds =>
       notifee.cancelTriggerNotifications(notificationIds),
     cancelAll: () => notifee.cancelAllNotifications(),
