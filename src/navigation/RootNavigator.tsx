@@ -52,6 +52,7 @@ export function RootNavigator() {
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+          <Stack.Screen name="EraseData" component={EraseDataScreen} />
           <Stack.Group
             screenOptions={{
               presentation: 'modal',
@@ -79,7 +80,6 @@ export function RootNavigator() {
               component={HistoryFiltersScreen}
             />
             <Stack.Screen name="CategoryForm" component={CategoryFormScreen} />
-            <Stack.Screen name="EraseData" component={EraseDataScreen} />
           </Stack.Group>
         </>
       ) : (
