@@ -1,21 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {EmptyState} from '@components/molecules/EmptyState';
-import {SectionHeader} from '@components/molecules/SectionHeader';
+import {ArchivedSection} from '@components/organisms/ArchivedSection';
 import {SummaryCard} from '@components/organisms/SummaryCard';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
-import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
+import {DIRECTION_CATEGORY_ICONS, MOVEMENT_TYPE_ICONS} from '@constants/icons';
 import {useFormatter} from '@context/formatter';
 import {useToday} from '@context/today';
 import {useLedgerQuery} from '@hooks/useLedgerQuery';
 import {getIsoMonth} from '@ledger/dates';
 import type {TabScreenProps} from '@navigation/routes';
-import {
-  loadInvestmentsOverview,
-  type DirectionSummary,
-} from '@services/investments';
+import {loadInvestmentsOverview} from '@services/investments';
 import {DirectionCard} from './partials/DirectionCard';
 
 export function InvestmentsScreen({navigation}: TabScreenProps<'Investments'>) {
@@ -26,18 +23,8 @@ export function InvestmentsScreen({navigation}: TabScreenProps<'Investments'>) {
     loadInvestmentsOverview(dependencies, today),
   );
   const openDirectionForm = () => navigation.navigate('DirectionForm', {});
-
-  const renderCard = (summary: DirectionSummary) => (
-    <DirectionCard
-      key={summary.direction.id}
-      {...summary}
-      onPress={() =>
-        navigation.navigate('DirectionDetail', {
-          directionId: summary.direction.id,
-        })
-      }
-    />
-  );
+  const openDirection = (directionId: string) =>
+    navigation.navigate('DirectionDetail', {directionId});
 
   return (
     <ScreenLayout
@@ -75,7 +62,13 @@ export function InvestmentsScreen({navigation}: TabScreenProps<'Investments'>) {
                   {label: t('investments.thisYear'), amount: yearInflow},
                 ]}
               />
-              {currentDirections.map(renderCard)}
+              {currentDirections.map(summary => (
+                <DirectionCard
+                  key={summary.direction.id}
+                  {...summary}
+                  onPress={() => openDirection(summary.direction.id)}
+                />
+              ))}
               {currentDirections.length === 0 && (
                 <EmptyState
                   {...MOVEMENT_TYPE_ICONS.invest_in}
@@ -87,10 +80,18 @@ export function InvestmentsScreen({navigation}: TabScreenProps<'Investments'>) {
                   />
                 </EmptyState>
               )}
-              {archivedDirections.length > 0 && (
-                <SectionHeader title={t('containers.archivedSection')} />
-              )}
-              {archivedDirections.map(renderCard)}
+              <ArchivedSection
+                records={archivedDirections.map(({direction, totals}) => ({
+                  id: direction.id,
+                  icon: DIRECTION_CATEGORY_ICONS[direction.category],
+                  title: direction.name,
+                  subtitle: t(
+                    `ledger.directionCategories.${direction.category}`,
+                  ),
+                  amount: totals.total,
+                }))}
+                onRecordPress={openDirection}
+              />
             </ScreenScroll>
           );
         }}

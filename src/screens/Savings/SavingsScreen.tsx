@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {EmptyState} from '@components/molecules/EmptyState';
-import {SectionHeader} from '@components/molecules/SectionHeader';
+import {ArchivedSection} from '@components/organisms/ArchivedSection';
 import {SummaryCard} from '@components/organisms/SummaryCard';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
@@ -12,26 +12,19 @@ import {useToday} from '@context/today';
 import {useLedgerQuery} from '@hooks/useLedgerQuery';
 import {getIsoMonth} from '@ledger/dates';
 import type {TabScreenProps} from '@navigation/routes';
-import {loadSavingsOverview, type GoalSummary} from '@services/savings';
+import {loadSavingsOverview} from '@services/savings';
 import {GoalCard} from './partials/GoalCard';
 
 export function SavingsScreen({navigation}: TabScreenProps<'Savings'>) {
   const {t} = useTranslation();
-  const {formatMonthName} = useFormatter();
+  const {formatAmount, formatMonthName} = useFormatter();
   const today = useToday();
   const overviewState = useLedgerQuery(['savings', today], dependencies =>
     loadSavingsOverview(dependencies, today),
   );
   const openGoalForm = () => navigation.navigate('GoalForm', {});
-
-  const renderCard = ({goal, progress}: GoalSummary) => (
-    <GoalCard
-      key={goal.id}
-      goal={goal}
-      progress={progress}
-      onPress={() => navigation.navigate('GoalDetail', {goalId: goal.id})}
-    />
-  );
+  const openGoal = (goalId: string) =>
+    navigation.navigate('GoalDetail', {goalId});
 
   return (
     <ScreenLayout
@@ -65,7 +58,14 @@ export function SavingsScreen({navigation}: TabScreenProps<'Savings'>) {
                   {label: t('savings.leftToSave'), amount: remaining},
                 ]}
               />
-              {currentGoals.map(renderCard)}
+              {currentGoals.map(({goal, progress}) => (
+                <GoalCard
+                  key={goal.id}
+                  goal={goal}
+                  progress={progress}
+                  onPress={() => openGoal(goal.id)}
+                />
+              ))}
               {currentGoals.length === 0 && (
                 <EmptyState
                   {...MOVEMENT_TYPE_ICONS.save_in}
@@ -77,10 +77,18 @@ export function SavingsScreen({navigation}: TabScreenProps<'Savings'>) {
                   />
                 </EmptyState>
               )}
-              {archivedGoals.length > 0 && (
-                <SectionHeader title={t('containers.archivedSection')} />
-              )}
-              {archivedGoals.map(renderCard)}
+              <ArchivedSection
+                records={archivedGoals.map(({goal, progress}) => ({
+                  id: goal.id,
+                  icon: MOVEMENT_TYPE_ICONS.save_in.icon,
+                  title: goal.name,
+                  subtitle: t('savings.targetAmount', {
+                    target: formatAmount(goal.target),
+                  }),
+                  amount: progress.saved,
+                }))}
+                onRecordPress={openGoal}
+              />
             </ScreenScroll>
           );
         }}

@@ -5,14 +5,9 @@ import type {Formatter} from '@i18n/formatter';
 import type {GoalSummary} from '@services/savings';
 
 export function getGoalBadge({goal, progress}: GoalSummary): TonedIcon {
-  switch (progress.status) {
-    case 'active':
-      return {...MOVEMENT_TYPE_ICONS.save_in, tone: getGoalTone(goal.color)};
-    case 'reached':
-      return {icon: 'check-bold', tone: 'positive'};
-    case 'archived':
-      return {icon: 'archive', tone: 'neutral'};
-  }
+  return progress.status === 'reached'
+    ? {icon: 'check-bold', tone: 'positive'}
+    : {...MOVEMENT_TYPE_ICONS.save_in, tone: getGoalTone(goal.color)};
 }
 
 export function describeDeadline(

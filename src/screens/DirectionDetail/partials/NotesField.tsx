@@ -1,9 +1,11 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
-import {IconButton} from '@components/atoms/IconButton';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {Button} from '@components/atoms/Button';
 import {TextField} from '@components/molecules/TextField';
+import {SPACING} from '@constants/tokens';
 import {useScrollAboveKeyboard} from '@hooks/useScrollAboveKeyboard';
+import {TEXT_LIMITS} from '@ledger/fieldSchemas';
 import type {DirectionNotes} from '../useDirectionNotes';
 
 interface NotesFieldProps {
@@ -14,6 +16,7 @@ interface NotesFieldProps {
 
 export function NotesField({notes, onScrollRequest}: NotesFieldProps) {
   const {t} = useTranslation();
+  const isLong = notes.text.length > TEXT_LIMITS.shortText;
   const offsetRef = useRef(0);
   const {onFocus, onBlur} = useScrollAboveKeyboard(() =>
     onScrollRequest(offsetRef.current),
@@ -28,7 +31,7 @@ export function NotesField({notes, onScrollRequest}: NotesFieldProps) {
         label={t('investments.notes.label')}
         placeholder={t('investments.notes.placeholder')}
         multiline
-        numberOfLines={5}
+        numberOfLines={isLong ? 10 : 4}
         value={notes.text}
         error={notes.error ?? undefined}
         onChangeText={notes.changeText}
@@ -37,21 +40,24 @@ export function NotesField({notes, onScrollRequest}: NotesFieldProps) {
           onBlur();
           notes.finishEditing();
         }}
-        action={
-          notes.isDirty && (
-            <IconButton
-              isPlain
-              label={t('investments.notes.save')}
-              icon="check-circle"
-              color="link"
-              onPress={() => {
-                Keyboard.dismiss();
-                notes.finishEditing();
-              }}
-            />
-          )
-        }
       />
+      {notes.isDirty && (
+        <Button
+          variant="link"
+          size="compact"
+          label={t('investments.notes.save')}
+          onPress={() => {
+            Keyboard.dismiss();
+            notes.finishEditing();
+          }}
+          style={styles.saveButton}
+        />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Level with the field's label, so that showing it moves no text.
+  saveButton: {position: 'absolute', top: -SPACING.tiny, right: SPACING.gap},
+});

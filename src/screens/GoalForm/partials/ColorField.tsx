@@ -17,7 +17,7 @@ interface ColorFieldProps {
 
 export function ColorField({value, onChange}: ColorFieldProps) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, fills} = useTheme();
   const label = t('savings.form.color');
   return (
     <FieldFrame>
@@ -41,9 +41,9 @@ export function ColorField({value, onChange}: ColorFieldProps) {
                 onPress={() => onChange(color)}
                 style={[
                   styles.target,
-                  {borderColor: isSelected ? colors[tone] : colors.surface},
+                  {borderColor: isSelected ? fills[tone] : colors.surface},
                 ]}>
-                <View style={[styles.swatch, {backgroundColor: colors[tone]}]}>
+                <View style={[styles.swatch, {backgroundColor: fills[tone]}]}>
                   {isSelected && (
                     <Icon name="check" color="surface" size={20} />
                   )}

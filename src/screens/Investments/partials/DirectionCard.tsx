@@ -17,7 +17,7 @@ export function DirectionCard({
 }: DirectionSummary & {onPress(): void}) {
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatter();
-  const {name, category, purpose, archived} = direction;
+  const {name, category, purpose} = direction;
   const categoryName = t(`ledger.directionCategories.${category}`);
   const contributionsText =
     lastContributionDate === null
@@ -42,7 +42,7 @@ export function DirectionCard({
         <View style={styles.identity}>
           <IconBadge
             icon={DIRECTION_CATEGORY_ICONS[category]}
-            tone={archived ? 'neutral' : 'investments'}
+            tone="investments"
           />
           <View style={styles.titles}>
             <AppText variant="rowTitle" numberOfLines={2}>
