@@ -63,7 +63,8 @@ export function createDateFormatter(
   const twelveHourTime = createFormat({
     hour: 'numeric',
     minute: '2-digit',
-    hour12: true,
+    // hour12 would give "0:30 pm" in a region that defaults to 24 hours.
+    hourCycle: 'h12',
   });
   const relativeDayNames = new Map<IsoDate, string>([
     [shiftDate(today, -1), t('common.yesterday')],

@@ -2,13 +2,18 @@ import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+/** A keyboard that is already open when a screen mounts sends no new event. */
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
 /**
  * Returns the height that the keyboard or the system bar covers at the bottom.
  * The window is edge-to-edge on both platforms, so neither resizes it.
  */
 export function useBottomInset(): number {
   const {bottom} = useSafeAreaInsets();
-  const [keyboardHeight, setKeyboardHeight] = useState(0);
+  const [keyboardHeight, setKeyboardHeight] = useState(getKeyboardHeight);
   const isIos = Platform.OS === 'ios';
 
   useEffect(() => {

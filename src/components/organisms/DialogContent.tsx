@@ -42,18 +42,22 @@ export function DialogContent({request, onSelect}: DialogContentProps) {
       {message && <AppText color="textMuted">{message}</AppText>}
       {layout === 'menu' && (
         <View style={styles.menu}>
-          {actions.map(({value, label, variant, isSelected, ...rowProps}) => (
-            <ListRow
-              key={label}
-              title={label}
-              role={isSelected === undefined ? 'button' : 'radio'}
-              aria-checked={isSelected}
-              isDestructive={variant === 'destructive'}
-              trailing={isSelected ? <Icon name="check" color="link" /> : null}
-              onPress={() => onSelect(value)}
-              {...rowProps}
-            />
-          ))}
+          {actions.map(
+            ({value, label, variant, isSelected, ...rowProps}, index) => (
+              <ListRow
+                key={index}
+                title={label}
+                role={isSelected === undefined ? 'button' : 'radio'}
+                aria-checked={isSelected}
+                isDestructive={variant === 'destructive'}
+                trailing={
+                  isSelected ? <Icon name="check" color="link" /> : null
+                }
+                onPress={() => onSelect(value)}
+                {...rowProps}
+              />
+            ),
+          )}
         </View>
       )}
       <View style={styles.buttons}>

@@ -12,10 +12,13 @@ import {Icon} from '../atoms/Icon';
 import {IconBadge} from '../atoms/IconBadge';
 import {IconButton} from '../atoms/IconButton';
 import {useBottomInset} from '../atoms/useBottomInset';
+import {useIsVoiceOverEnabled} from '../atoms/useIsVoiceOverEnabled';
 import {ListRow} from '../molecules/ListRow';
 import {SearchField} from '../molecules/SearchField';
+import {useDialog} from './DialogProvider';
 
 const MIN_OPTIONS_FOR_SEARCH = 13;
+const MAX_HEIGHT_RATIO = 0.9;
 
 export interface PickerOption {
   value: string;
@@ -59,8 +62,13 @@ export function OptionPicker({
 }: OptionPickerProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {width} = useSafeAreaFrame();
+  const {width, height} = useSafeAreaFrame();
+  // Not a percentage: on some devices Dropdown pads its container down to the
+  // trigger, and Yoga resolves a percentage against what is left.
+  const maxHeight = height * MAX_HEIGHT_RATIO;
   const bottomInset = useBottomInset();
+  const showDialog = useDialog();
+  const isVoiceOverEnabled = useIsVoiceOverEnabled();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [searchText, setSearchText] = useState('');
   const [selectedValue, setSelectedValue] = useState<string | null>(null);
@@ -77,6 +85,22 @@ export function OptionPicker({
     Keyboard.dismiss();
     setSearchText('');
     dropdownRef.current?.open();
+  }
+
+  /** Dropdown's modal is one accessibility element, so VoiceOver reaches no row. */
+  async function openMenu() {
+    setSelectedValue(
+      await showDialog({
+        title,
+        layout: 'menu',
+        actions: options.map(option => ({
+          value: option.value,
+          label: option.label,
+          subtitle: option.subtitle,
+          isSelected: option.value === value,
+        })),
+      }),
+    );
   }
 
   function selectOption(option: PickerOption) {
@@ -108,7 +132,7 @@ export function OptionPicker({
 
   return (
     <>
-      {children(openPicker)}
+      {children(isVoiceOverEnabled ? openMenu : openPicker)}
       <Dropdown
         ref={dropdownRef}
         mode="modal"
@@ -151,8 +175,9 @@ export function OptionPicker({
         selectedTextStyle={styles.hidden}
         containerStyle={[
           styles.sheet,
-          {backgroundColor: colors.background, width},
-          isSearchable && styles.tallSheet,
+          {backgroundColor: colors.background, width, maxHeight},
+          // A fixed height keeps the search field still while the list shrinks.
+          isSearchable && {height: maxHeight},
         ]}
       />
     </>
@@ -169,13 +194,10 @@ const styles = StyleSheet.create({
     // Replaces the trigger's offset, which Dropdown applies on tablets.
     left: undefined,
     alignSelf: 'center',
-    maxHeight: '90%',
     borderWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  // A fixed height keeps the search field still while the list shrinks.
-  tallSheet: {height: '90%'},
   header: {
     padding: SPACING.gutter,
     paddingBottom: SPACING.small,

@@ -25,8 +25,6 @@ export function DetailMovementList({
   return (
     <ScreenList
       data={movements}
-      // Anchoring to a row would scroll the header away when a movement is added.
-      maintainVisibleContentPosition={{disabled: true}}
       keyExtractor={movement => movement.id}
       renderItem={({item, index}) => (
         <CardSegment

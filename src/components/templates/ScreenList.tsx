@@ -28,6 +28,8 @@ export function ScreenList<Item>({
     <FlashList
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
+      // The default scrolls past a row that is added at the top.
+      maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={SCREEN_CONTENT_PADDING}
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>
