@@ -13,7 +13,7 @@ interface SchedulerState {
   enqueueTask: ReturnType<typeof createTaskQueue>;
   /**
    * The JSON of what this process scheduled, by id. It is not stored, so each
-   * start schedules everything: Android still lists alarms after a force stop.
+   * start schedules everything: notifee lists alarms that a force stop removed.
    */
   scheduledJson: Map<string, string>;
 }

@@ -7,6 +7,7 @@ import {useSettings} from '@context/settings';
 import {useTheme} from '@context/theme';
 import {useToday} from '@context/today';
 import {useBackupExport} from '@hooks/useBackupExport';
+import {useCsvExport} from '@hooks/useCsvExport';
 import {describeLastBackup} from '../mappers';
 import {SettingsSection} from './SettingsSection';
 
@@ -18,8 +19,9 @@ export function DataSection() {
   const today = useToday();
   const {lastBackupAt} = useSettings();
   const backup = useBackupExport();
+  const csv = useCsvExport();
   // An import or an erase would delete the temporary file of a running export.
-  const isExporting = backup.isExporting;
+  const isExporting = backup.isExporting || csv.isExporting;
   const spinner = <ActivityIndicator color={colors.text} />;
 
   return (
@@ -37,6 +39,13 @@ export function DataSection() {
         title={t('settings.data.importBackup')}
         disabled={isExporting}
         onPress={() => navigation.navigate('BackupImport')}
+      />
+      <ListRow
+        icon="table-arrow-up"
+        title={t('settings.data.exportCsv')}
+        trailing={csv.isExporting ? spinner : undefined}
+        disabled={isExporting}
+        onPress={() => csv.exportCsv({})}
       />
       <ListRow
         icon="table-arrow-down"
