@@ -44,6 +44,13 @@ textarea {
   touch-action: pan-y;
 }
 
+/* A phone keeps a covered screen laid out. In a browser the stack collapses it,
+   and its list would measure zero and lose the scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* On a wide window the body is the phone. Its transform keeps modals inside. */
 @media (min-width: 600px) {
   html {
