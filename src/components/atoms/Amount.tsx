@@ -10,7 +10,7 @@ const MIN_FRACTION_FONT_SIZE = 11;
 
 export interface AmountProps extends Pick<
   AppTextProps,
-  'variant' | 'color' | 'testID' | 'maxFontSizeMultiplier'
+  'variant' | 'color' | 'testID' | 'maxFontSizeMultiplier' | 'numberOfLines'
 > {
   value: Hundredths;
   signMode?: SignMode;

@@ -20,6 +20,7 @@ interface AmountInputCardProps {
   error?: string;
   isNegative?: boolean;
   autoFocus?: boolean;
+  selectTextOnFocus?: boolean;
   testID?: string;
   ref?: Ref<TextInput>;
 }
