@@ -61,15 +61,24 @@ export function getEstimate(
   const gainPercent =
     costBasis === 0
       ? null
-      : new Decimal(gain).times(100).div(costBasis).toFixed(1);
+      : // Rounding first keeps a tiny loss from becoming "-0.0".
+        new Decimal(gain)
+          .times(100)
+          .div(costBasis)
+          .toDecimalPlaces(1)
+          .toFixed(1);
   return {value, gain, gainPercent};
+}
+
+export function isEstimateInRange(estimate: Estimate | null): boolean {
+  return estimate === null || estimate.value <= MAX_ESTIMATED_VALUE;
 }
 
 export function assertValueInRange(
   position: Position,
   manualPrice: DecimalString | null,
 ): void {
-  if ((getEstimate(position, manualPrice)?.value ?? 0) > MAX_ESTIMATED_VALUE) {
+  if (!isEstimateInRange(getEstimate(position, manualPrice))) {
     throw new LedgerError({code: 'valueTooLarge'});
   }
 }

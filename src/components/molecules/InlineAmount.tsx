@@ -1,0 +1,11 @@
+import {Amount, type AmountProps} from '../atoms/Amount';
+
+/** Past this, the longest amount is wider than a row on the narrowest phone. */
+const MAX_FONT_SCALE = 1.25;
+
+/** An amount at its natural width, for a `SplitLine` or a `FigureGrid`. */
+export function InlineAmount(
+  props: Omit<AmountProps, 'variant' | 'maxFontSizeMultiplier'>,
+) {
+  return <Amount maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
