@@ -8,6 +8,9 @@ import {getMarketValue} from './trades';
 /** Keeps the sum of estimated values far below 2^53. */
 const MAX_ESTIMATED_VALUE: Hundredths = 99_999_999_999_999;
 
+/** The part of a position that decides its cost basis. */
+export type CostPosition = Omit<Position, 'lastTradeInstant'>;
+
 export interface Estimate {
   value: Hundredths;
   gain: Hundredths;
@@ -32,7 +35,7 @@ export function getAveragePrice(position: Position): DecimalString | null {
     .toFixed();
 }
 
-export function getCostBasis(position: Position): Hundredths {
+export function getCostBasis(position: CostPosition): Hundredths {
   if (position.quantity === '0') {
     return 0;
   }
@@ -44,7 +47,7 @@ export function getCostBasis(position: Position): Hundredths {
 }
 
 /** Sums the rounded cost bases, so the total equals its rows. */
-export function sumCostBases(positions: Iterable<Position>): Hundredths {
+export function sumCostBases(positions: Iterable<CostPosition>): Hundredths {
   return sumAmounts(Array.from(positions, getCostBasis));
 }
 

@@ -1,0 +1,57 @@
+import type {Hundredths} from '@ledger/money';
+
+/** Keeps a small amount visible beside a large one. */
+const MIN_BAR_HEIGHT = 4;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface LinePlot {
+  width: number;
+  /** Where the highest and the lowest value are drawn. */
+  top: number;
+  bottom: number;
+  columnCount: number;
+}
+
+/** An amount that is not positive has no bar. */
+export function getBarHeight(
+  amount: Hundredths,
+  maxAmount: Hundredths,
+  maxHeight: number,
+): number {
+  return amount > 0
+    ? Math.max((amount / maxAmount) * maxHeight, MIN_BAR_HEIGHT)
+    : 0;
+}
+
+/** Centres `values` in the last columns. Equal values are drawn at mid-height. */
+export function getLinePoints(
+  values: readonly Hundredths[],
+  {width, top, bottom, columnCount}: LinePlot,
+): Point[] {
+  const minimum = Math.min(...values);
+  const spread = Math.max(...values) - minimum;
+  const firstColumn = columnCount - values.length;
+  return values.map((value, index) => {
+    const heightRatio = spread === 0 ? 0.5 : (value - minimum) / spread;
+    return {
+      x: ((firstColumn + index + 0.5) * width) / columnCount,
+      y: bottom - heightRatio * (bottom - top),
+    };
+  });
+}
+
+/** Returns the points of the polygon between the line and `baselineY`. */
+export function getAreaPoints(
+  line: readonly Point[],
+  baselineY: number,
+): Point[] {
+  return [...line, ...line.map(({x}) => ({x, y: baselineY})).reverse()];
+}
+
+export function toSvgPoints(points: readonly Point[]): string {
+  return points.map(({x, y}) => `${x},${y}`).join(' ');
+}
