@@ -15,14 +15,34 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/test', '<rootDir>/src'],
-  testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
+};
+
+/** Every test runs as iOS. Those in test/device also run as Android. */
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      roots: ['<rootDir>/test', '<rootDir>/src'],
+      testPathIgnorePatterns: [
+        '<rootDir>/test/e2e/',
+        '<rootDir>/test/device/android/',
+      ],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      roots: ['<rootDir>/test/device'],
+      testPathIgnorePatterns: ['<rootDir>/test/device/ios/'],
+    },
+  ],
   testTimeout: 60_000,
 };
