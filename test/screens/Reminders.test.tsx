@@ -177,6 +177,16 @@ describe('rescheduling', () => {
     );
   });
 
+  it('leaves no trigger after an erase', async () => {
+    const app = await openSettings('granted', BOTH_ON);
+
+    await pressButton('Erase all data');
+    await typeText(/ERASE/, 'ERASE');
+    await pressButton('Erase all data');
+
+    expect(app.notifier.pending.size).toBe(0);
+  });
+
   it.each([
     ['fails', () => Promise.reject(new Error('Simulated failure'))],
     ['never finishes', () => new Promise<void>(() => {})],

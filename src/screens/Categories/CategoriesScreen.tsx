@@ -4,6 +4,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {IconBadge} from '@components/atoms/IconBadge';
+import {IconButton} from '@components/atoms/IconButton';
 import {ListRow} from '@components/molecules/ListRow';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {ScreenFooter} from '@components/templates/ScreenFooter';
@@ -34,14 +35,13 @@ export function CategoriesScreen({navigation}: RootScreenProps<'Categories'>) {
       variant="detail"
       title={t('settings.categories.title')}
       headerAction={
-        <Button
-          size="compact"
-          variant={isReordering ? 'primary' : 'secondary'}
-          label={
-            isReordering ? t('common.done') : t('settings.categories.reorder')
-          }
-          onPress={() => setIsReordering(!isReordering)}
-        />
+        !isReordering && (
+          <IconButton
+            icon="swap-vertical"
+            label={t('settings.categories.reorder')}
+            onPress={() => setIsReordering(true)}
+          />
+        )
       }>
       <ScreenScroll>
         <SegmentedControl<CategoryKind>
@@ -80,15 +80,20 @@ export function CategoriesScreen({navigation}: RootScreenProps<'Categories'>) {
           </>
         )}
       </ScreenScroll>
-      {!isReordering && (
-        <ScreenFooter>
+      <ScreenFooter>
+        {isReordering ? (
+          <Button
+            label={t('common.done')}
+            onPress={() => setIsReordering(false)}
+          />
+        ) : (
           <Button
             icon="plus"
             label={t('settings.categories.new')}
             onPress={() => navigation.navigate('CategoryForm', {kind})}
           />
-        </ScreenFooter>
-      )}
+        )}
+      </ScreenFooter>
     </ScreenLayout>
   );
 }

@@ -48,19 +48,20 @@ export function CategoryFormScreen({
           />
         )
       }>
+      {/* Outside the scroll view, so its error shows beside any icon. */}
+      <View style={styles.nameRow}>
+        <IconBadge {...selectedIcon} size={PREVIEW_SIZE} />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('common.name')}
+          placeholder={t(`settings.categories.examples.${params.kind}`)}
+          autoFocus={isNew}
+          returnKeyType="done"
+          style={styles.nameField}
+        />
+      </View>
       <ScreenScroll>
-        <View style={styles.nameRow}>
-          <IconBadge {...selectedIcon} size={PREVIEW_SIZE} />
-          <FormTextField
-            control={form.control}
-            name="name"
-            label={t('common.name')}
-            placeholder={t(`settings.categories.examples.${params.kind}`)}
-            autoFocus={isNew}
-            returnKeyType="done"
-            style={styles.nameField}
-          />
-        </View>
         <SectionHeader variant="label" title={t('settings.categories.icon')} />
         <CategoryIconOptions
           value={selectedIcon.icon}
@@ -75,6 +76,11 @@ export function CategoryFormScreen({
 }
 
 const styles = StyleSheet.create({
-  nameRow: {flexDirection: 'row', gap: SPACING.gap},
+  nameRow: {
+    flexDirection: 'row',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.gap,
+  },
   nameField: {flex: 1},
 });

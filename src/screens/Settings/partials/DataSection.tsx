@@ -41,14 +41,14 @@ export function DataSection() {
         onPress={() => navigation.navigate('BackupImport')}
       />
       <ListRow
-        icon="table-arrow-up"
+        icon="file-export-outline"
         title={t('settings.data.exportCsv')}
         trailing={csv.isExporting ? spinner : undefined}
         disabled={isExporting}
         onPress={() => csv.exportCsv({})}
       />
       <ListRow
-        icon="table-arrow-down"
+        icon="file-import-outline"
         title={t('settings.data.importCsv')}
         disabled={isExporting}
         onPress={() => navigation.navigate('CsvImport')}
