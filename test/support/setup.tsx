@@ -1,12 +1,12 @@
 import '@shopify/flash-list/jestSetup';
-import {cleanup, configure} from '@testing-library/react-native/pure';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 import {View} from 'react-native';
 
 configure({asyncUtilTimeout: 10_000});
 
 // Unmounts at once. The library's own hook first yields to the event loop, where
 // a navigator's pending timer would set state outside act().
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
 
 // The preset's measureInWindow never calls back, so a dropdown would not open.
 jest
