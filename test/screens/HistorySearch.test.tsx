@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {Repository} from '@services/repository';
 import {buildMovement} from '../support/builders';
 import {getRowLabels, renderHistory, searchNotes} from '../support/history';
@@ -135,6 +135,35 @@ describe('arriving at History', () => {
     expect(screen.getByLabelText('Search notes')).toHaveDisplayValue('');
   });
 
+  it('shows the week of a weekly summary in place of the search', async () => {
+    const {notifier} = await renderHistory({ledger: LEDGER});
+    await searchNotes('cafe');
+
+    act(() =>
+      notifier.pressNotification({
+        kind: 'weekly',
+        range: {from: '2027-03-08', to: '2027-03-14'},
+      }),
+    );
+    await flushUpdates();
+
+    expect(getRowLabels()).toEqual([CAFE_ROW, SHOP_ROW, WAGES_ROW]);
+    expect(screen.getByText('This week')).toBeOnTheScreen();
+  });
+
+  it('drops text that is typed just before "See all"', async () => {
+    await renderHistory({ledger: LEDGER});
+    const searchField = screen.getByLabelText('Search notes');
+    await openTab('Hub');
+    const seeAllButton = screen.getByRole('button', {name: 'See all'});
+
+    fireEvent.changeText(searchField, 'cafe');
+    fireEvent.press(seeAllButton);
+    await flushUpdates();
+
+    expect(searchField).toHaveDisplayValue('');
+  });
+
   it('keeps the filters and the search on a tab press', async () => {
     await renderHistory({ledger: LEDGER});
     await openTab('Hub');
@@ -148,4 +177,15 @@ describe('arriving at History', () => {
 
     expect(getRowLabels()).toEqual([SHOP_ROW]);
   });
+});
+
+it('exports only the filtered movements as CSV', async () => {
+  const {fileAccess} = await renderHistory({ledger: LEDGER});
+  await filterByType('Expense');
+  await searchNotes('shop');
+
+  await pressButton('Export CSV');
+
+  const [, ...rows] = fileAccess.savedFiles[0]!.text.trim().split('\n');
+  expect(rows).toEqual([expect.stringContaining('Weekly shop')]);
 });

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
+import {useCsvExport} from '@hooks/useCsvExport';
 import type {TabScreenProps} from '@navigation/routes';
 import {EmptyTimeline} from './partials/EmptyTimeline';
 import {FilterBar} from './partials/FilterBar';
@@ -15,6 +16,7 @@ export function HistoryScreen({route, navigation}: TabScreenProps<'History'>) {
     route,
     navigation,
   });
+  const {exportCsv, isExporting} = useCsvExport();
   const timelineState = useTimeline(appliedFilter);
   const isLedgerEmpty = timelineState.data?.totals.isLedgerEmpty ?? false;
 
@@ -23,11 +25,21 @@ export function HistoryScreen({route, navigation}: TabScreenProps<'History'>) {
       variant="tab"
       title={t('common.tabs.History')}
       headerAction={
-        <IconButton
-          label={t('history.insights')}
-          icon="chart-box-outline"
-          onPress={() => navigation.navigate('Insights')}
-        />
+        <>
+          {!isLedgerEmpty && (
+            <IconButton
+              label={t('history.exportCsv')}
+              icon="tray-arrow-up"
+              disabled={isExporting}
+              onPress={() => exportCsv(filter)}
+            />
+          )}
+          <IconButton
+            label={t('history.insights')}
+            icon="chart-box-outline"
+            onPress={() => navigation.navigate('Insights')}
+          />
+        </>
       }>
       {!isLedgerEmpty && (
         <FilterBar

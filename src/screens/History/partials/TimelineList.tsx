@@ -12,6 +12,9 @@ import type {TimelineItem} from '../mappers';
 import {DayHeader} from './DayHeader';
 import {TotalsBar} from './TotalsBar';
 
+/** About two screens. Without a limit, a fast scroll leaves more rows mounted. */
+const MAX_RECYCLED_ITEMS = 20;
+
 interface TimelineListProps {
   items: readonly TimelineItem[];
   /** A new object returns the list to the top, even if its conditions are equal. */
@@ -73,6 +76,9 @@ export function TimelineList({items, filter, onEndReached}: TimelineListProps) {
       getItemType={getItemKind}
       renderItem={renderItem}
       stickyHeaderIndices={dayIndices}
+      maxItemsInRecyclePool={MAX_RECYCLED_ITEMS}
+      // A movement that is added above the viewport must not shift the rows.
+      maintainVisibleContentPosition={{disabled: false}}
       onEndReached={onEndReached}
       onScrollBeginDrag={Keyboard.dismiss}
     />
