@@ -1,5 +1,5 @@
 import {useEffect, type ReactNode} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
 import {THEMES, type Theme} from '@constants/themes';
 import type {ThemePreference} from '@ledger/settings';
 import {createRequiredContext} from './createRequiredContext';
@@ -17,6 +17,7 @@ export function ThemeProvider({preference, children}: ThemeProviderProps) {
   const {systemSettings} = useDependencies();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+  const backgroundColor = THEMES[scheme].colors.background;
 
   useEffect(() => {
     systemSettings.applyTheme(preference);
@@ -27,7 +28,12 @@ export function ThemeProvider({preference, children}: ThemeProviderProps) {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      {children}
+      {/* Covers the native launch screen, which stays behind the root view. */}
+      <View style={[styles.root, {backgroundColor}]}>{children}</View>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({
+  root: {flex: 1},
+});
