@@ -1,4 +1,4 @@
-import {QueryClient, useQueryClient} from '@tanstack/react-query';
+import {notifyManager, QueryClient, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 
 /** Prefixes the key of every query that a write makes stale. */
@@ -28,5 +28,7 @@ export function useReloadStoredData(): () => Promise<void> {
     // Invalidation alone would keep a first load that began before the write.
     await queryClient.cancelQueries(filters);
     await queryClient.invalidateQueries(filters);
+    // Components are notified of the new data on a later timer turn.
+    await new Promise<void>(resolve => notifyManager.schedule(resolve));
   }, [queryClient]);
 }
