@@ -1,11 +1,9 @@
-import type {IsoDate} from '../dates';
+import {getLocalDate, type IsoDate} from '../dates';
 import type {CategoryKind} from '../entities';
 import type {ValidationCode} from '../errors';
 import type {RecordList} from './format';
 
 const MAX_LABEL_LENGTH = 40;
-/** The fields by which a person can find a record in the file, best first. */
-const LABEL_FIELDS = ['symbol', 'name', 'occurredAt'];
 
 export interface RecordLocation {
   list: RecordList;
@@ -63,10 +61,9 @@ export function locateRecord(
   index: number,
   record: unknown,
 ): RecordLocation {
-  const fields = isJsonObject(record) ? record : {};
-  const label = LABEL_FIELDS.map(field => fields[field]).find(
-    value => typeof value === 'string',
-  );
+  const {symbol, name, occurredAt} = isJsonObject(record) ? record : {};
+  const date = typeof occurredAt === 'string' ? getLocalDate(occurredAt) : null;
+  const label = [symbol, name, date].find(value => typeof value === 'string');
   return {list, index, label: label?.slice(0, MAX_LABEL_LENGTH).trim() || null};
 }
 

@@ -5,6 +5,7 @@ import {ScreenFooter} from '@components/templates/ScreenFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {BackupPreview} from './partials/BackupPreview';
+import {BackupSummary} from './partials/BackupSummary';
 import {ImportIntroduction} from './partials/ImportIntroduction';
 import {RejectionCard} from './partials/RejectionCard';
 import {useBackupImport} from './useBackupImport';
@@ -40,8 +41,8 @@ export function BackupImportScreen() {
       )}
       {(step.name === 'validating' || step.name === 'importing') && (
         <ScreenScroll>
+          {step.name === 'importing' && <BackupSummary {...step.file} />}
           <ProgressCard
-            key={step.name}
             title={t(`backup.import.${step.name}.title`)}
             message={t(`backup.import.${step.name}.message`)}
             percent={step.percent}
@@ -50,9 +51,10 @@ export function BackupImportScreen() {
       )}
       {step.name === 'preview' && (
         <BackupPreview
-          preview={step}
+          file={step.file}
+          hasWriteFailed={step.hasWriteFailed}
           isPicking={isPicking}
-          onConfirm={() => confirmImport(step)}
+          onConfirm={() => confirmImport(step.file)}
           onChooseFile={chooseFile}
         />
       )}

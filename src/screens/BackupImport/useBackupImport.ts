@@ -15,18 +15,17 @@ import {
 } from '@services/backupImport';
 import {yieldToEventLoop} from '@services/progress';
 
-export interface PreviewStep {
-  name: 'preview';
+export interface ValidatedFile {
   fileName: string;
   backup: Backup;
-  hasWriteFailed: boolean;
 }
 
 type ImportStep =
   | {name: 'start'}
-  | {name: 'validating' | 'importing'; percent: number}
+  | {name: 'validating'; percent: number}
   | {name: 'rejected'; problem: BackupProblem}
-  | PreviewStep;
+  | {name: 'preview'; file: ValidatedFile; hasWriteFailed: boolean}
+  | {name: 'importing'; file: ValidatedFile; percent: number};
 
 export function useBackupImport() {
   const {t} = useTranslation();
@@ -65,8 +64,7 @@ export function useBackupImport() {
         );
         setStep({
           name: 'preview',
-          fileName: file.name,
-          backup,
+          file: {fileName: file.name, backup},
           hasWriteFailed: false,
         });
       }
@@ -81,20 +79,20 @@ export function useBackupImport() {
     isLocked.current = false;
   }
 
-  async function confirmImport(preview: PreviewStep): Promise<void> {
+  async function confirmImport(file: ValidatedFile): Promise<void> {
     if (isLocked.current) {
       return;
     }
     isLocked.current = true;
-    setStep({name: 'importing', percent: 0});
+    setStep({name: 'importing', file, percent: 0});
     try {
       await runWrite(() =>
-        importBackup(dependencies, preview.backup, percent =>
-          setStep({name: 'importing', percent}),
+        importBackup(dependencies, file.backup, percent =>
+          setStep({name: 'importing', file, percent}),
         ),
       );
     } catch {
-      setStep({...preview, hasWriteFailed: true});
+      setStep({name: 'preview', file, hasWriteFailed: true});
       isLocked.current = false;
       return;
     }

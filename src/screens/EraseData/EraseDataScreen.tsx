@@ -27,11 +27,11 @@ export function EraseDataScreen() {
     <ScreenLayout variant="detail" title={t('backup.erase.title')}>
       <ScreenScroll>
         <Notice kind="warning" message={t('backup.erase.warning')} />
+        <BackupFirstCard disabled={isErasing} />
         <RecordCountTable
           title={t('backup.erase.records')}
           columns={[{counts}]}
         />
-        <BackupFirstCard disabled={isErasing} />
       </ScreenScroll>
       <ScreenFooter error={status === 'failed' ? t('errors.saveFailed') : null}>
         <TextField

@@ -6,34 +6,37 @@ import {ScreenFooter} from '@components/templates/ScreenFooter';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {useStoredRecordCounts} from '@hooks/useStoredRecordCounts';
 import {countRecords, isLedgerEmpty} from '@ledger/backup/recordCounts';
-import type {PreviewStep} from '../useBackupImport';
+import type {ValidatedFile} from '../useBackupImport';
 import {BackupSummary} from './BackupSummary';
 
 interface BackupPreviewProps {
-  preview: PreviewStep;
+  file: ValidatedFile;
+  hasWriteFailed: boolean;
   isPicking: boolean;
   onConfirm(): void;
   onChooseFile(): void;
 }
 
 export function BackupPreview({
-  preview: {fileName, backup, hasWriteFailed},
+  file,
+  hasWriteFailed,
   isPicking,
   onConfirm,
   onChooseFile,
 }: BackupPreviewProps) {
   const {t} = useTranslation();
+  const {ledger} = file.backup;
   const storedCounts = useStoredRecordCounts();
-  const backupCounts = countRecords(
-    backup.ledger,
-    backup.ledger.movements.length,
-  );
+  const backupCounts = countRecords(ledger, ledger.movements.length);
   const hasStoredRecords = !isLedgerEmpty(storedCounts);
 
   return (
     <>
       <ScreenScroll>
-        <BackupSummary fileName={fileName} backup={backup} />
+        <BackupSummary {...file} />
+        {hasStoredRecords && (
+          <Notice kind="warning" message={t('backup.import.warning')} />
+        )}
         <RecordCountTable
           title={t('backup.import.records')}
           columns={[
@@ -41,9 +44,6 @@ export function BackupPreview({
             {heading: t('backup.import.backupColumn'), counts: backupCounts},
           ]}
         />
-        {hasStoredRecords && (
-          <Notice kind="warning" message={t('backup.import.warning')} />
-        )}
       </ScreenScroll>
       <ScreenFooter error={hasWriteFailed ? t('errors.saveFailed') : null}>
         <Button

@@ -4,16 +4,11 @@ import {AppText} from '@components/atoms/AppText';
 import {SummaryCard} from '@components/organisms/SummaryCard';
 import {FormatterProvider, useFormatter} from '@context/formatter';
 import {SettingsContext, useSettings} from '@context/settings';
-import type {Backup} from '@ledger/backup/format';
 import {toOccurredAt} from '@ledger/dates';
 import {getBalanceChange} from '@ledger/totals';
+import type {ValidatedFile} from '../useBackupImport';
 
-interface BackupSummaryProps {
-  fileName: string;
-  backup: Backup;
-}
-
-export function BackupSummary({fileName, backup}: BackupSummaryProps) {
+export function BackupSummary({fileName, backup}: ValidatedFile) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatter();
   const settings = useSettings();
