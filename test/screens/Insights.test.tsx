@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import type {Movement} from '@ledger/entities';
 import {buildGoal, buildMovement} from '../support/builders';
 import {renderApp} from '../support/renderApp';
-import {chooseOption, pressButton} from '../support/userActions';
+import {chooseOption, openTab, pressButton} from '../support/userActions';
 
 const FEBRUARY = {occurredAt: '2027-02-10T12:00:00+01:00'};
 const TWO_MONTHS = [
@@ -115,6 +115,19 @@ describe('categories', () => {
     expect(screen.getByText('No expenses in March')).toBeOnTheScreen();
   });
 
+  it("applies an earlier month's category to the History it was opened from", async () => {
+    await renderApp({ledger: {goals: [buildGoal()], movements: TWO_MONTHS}});
+    await openTab('History');
+    await pressButton('Insights');
+    await pressButton('Previous month');
+
+    await pressButton(/^Groceries, €400.00/);
+
+    expect(screen.getByTestId('history-expense-total')).toHaveTextContent(
+      '€400.00',
+    );
+  });
+
   it('opens History with the same total', async () => {
     await openInsights(TWO_MONTHS);
 
@@ -151,6 +164,12 @@ describe('zones', () => {
     expect(
       screen.getByText('Today · +€1,100.00 since 28 Feb'),
     ).toBeOnTheScreen();
+  });
+
+  it('draws no line for a single month', async () => {
+    await openInsights([buildMovement('income', 100_00)]);
+
+    expect(screen.queryByRole('img', {name: /^Total across zones/})).toBeNull();
   });
 
   it("gives the line chart's values as text", async () => {

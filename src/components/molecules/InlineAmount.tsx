@@ -3,9 +3,21 @@ import {Amount, type AmountProps} from '../atoms/Amount';
 /** Past this, the longest amount is wider than a row on the narrowest phone. */
 const MAX_FONT_SCALE = 1.25;
 
-/** An amount at its natural width, for a `SplitLine` or a `FigureGrid`. */
+/**
+ * An amount at its natural width, for a `SplitLine` or a `FigureGrid`. A sum
+ * that is wider than the whole row wraps, so it is never cut.
+ */
 export function InlineAmount(
-  props: Omit<AmountProps, 'variant' | 'maxFontSizeMultiplier'>,
+  props: Omit<
+    AmountProps,
+    'variant' | 'numberOfLines' | 'maxFontSizeMultiplier'
+  >,
 ) {
-  return <Amount maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+  return (
+    <Amount
+      numberOfLines={0}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+    />
+  );
 }

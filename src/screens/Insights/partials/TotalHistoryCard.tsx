@@ -47,11 +47,13 @@ export function TotalHistoryCard({history, month}: TotalHistoryCardProps) {
           {describeMonthEnd(selected, first, currentMonth, formatter, t)}
         </AppText>
       </View>
-      <TotalLineChart
-        history={history}
-        lastMonth={last.month}
-        selectedMonth={selected.month}
-      />
+      {history.length > 1 && (
+        <TotalLineChart
+          history={history}
+          lastMonth={last.month}
+          selectedMonth={selected.month}
+        />
+      )}
       <ZoneSplit zoneTotals={selected.zoneTotals} />
     </Card>
   );

@@ -32,7 +32,7 @@ export function TotalLineChart({
   selectedMonth,
 }: TotalLineChartProps) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, fills} = useTheme();
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
   const totals = history.map(({total}) => total);
@@ -58,8 +58,8 @@ export function TotalLineChart({
         ))}
         <Polygon
           points={toSvgPoints(getAreaPoints(points, PLOT.bottom))}
-          fill={colors.primary}
-          fillOpacity={0.1}
+          fill={fills.balance}
+          fillOpacity={0.14}
         />
         <Polyline
           points={toSvgPoints(points)}
