@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
+import {DeletedRecordScreen} from '@components/templates/DeletedRecordScreen';
 import {DetailMovementList} from '@components/templates/DetailMovementList';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
@@ -26,11 +27,16 @@ export function AssetDetailScreen({route}: RootScreenProps<'AssetDetail'>) {
   );
   const tradesState = useReferenceMovements({kind: 'asset', id: assetId});
   const summary = summaryState.data;
+  const asset = catalog.assets.find(({id}) => id === assetId);
+
+  if (!asset) {
+    return <DeletedRecordScreen />;
+  }
 
   return (
     <ScreenLayout
       variant="detail"
-      title={catalog.assets.find(({id}) => id === assetId)?.name ?? ''}
+      title={asset.name}
       headerAction={
         summary && (
           <IconButton
@@ -50,7 +56,7 @@ export function AssetDetailScreen({route}: RootScreenProps<'AssetDetail'>) {
                   {...MOVEMENT_TYPE_ICONS.crypto_buy}
                   title={t('crypto.noTrades')}
                   message={t('crypto.detail.noTradesMessage', {
-                    symbol: summary.asset.symbol,
+                    symbol: asset.symbol,
                   })}
                 />
               }

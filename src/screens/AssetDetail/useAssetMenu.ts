@@ -34,15 +34,11 @@ export function useAssetMenu() {
         },
       ],
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const isDeleted = await runAction(
-      dependencies => deleteAsset(dependencies, id),
-      t('crypto.deletion.done'),
-    );
-    if (isDeleted) {
-      navigation.goBack();
+    if (isConfirmed) {
+      await runAction(
+        dependencies => deleteAsset(dependencies, id),
+        t('crypto.deletion.done'),
+      );
     }
   }
 

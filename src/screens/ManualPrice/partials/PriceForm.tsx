@@ -26,6 +26,7 @@ export function PriceForm({summary}: {summary: AssetSummary}) {
         <AmountInputCard
           ref={price.field.ref}
           autoFocus
+          selectTextOnFocus
           label={t('entry.unitPrice')}
           hint={t('crypto.price.unitHint', {symbol: asset.symbol})}
           value={price.field.value}
