@@ -18,6 +18,8 @@ export interface AmountRowContent extends TonedIcon {
   isSigned: boolean;
   /** Shown below the amount. */
   caption: string;
+  /** For the title and the subtitle, where they hold numbers. Defaults to 1. */
+  maxLineCount?: number;
 }
 
 /** Without `onPress`, the row is read-only. */
@@ -29,6 +31,7 @@ export function AmountRow({
   amount,
   isSigned,
   caption,
+  maxLineCount = 1,
   onPress,
 }: AmountRowContent & {onPress?(): void}) {
   const {formatAmount} = useFormatter();
@@ -40,11 +43,14 @@ export function AmountRow({
     <>
       <IconBadge icon={icon} tone={tone} />
       <View style={styles.titles}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle !== '' && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         )}

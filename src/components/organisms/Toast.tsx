@@ -1,5 +1,7 @@
+import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import FlashMessage, {
+  hideMessage,
   showMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
@@ -26,6 +28,13 @@ function ToastMessage({message}: MessageComponentProps) {
   const {top} = useSafeAreaInsets();
   const isError = message.type === 'danger';
   const color = isError ? 'onNegative' : 'onPrimary';
+
+  // The library's own timer starts after its animation, even once unmounted.
+  useEffect(() => {
+    const timeout = setTimeout(() => hideMessage(), message.duration);
+    return () => clearTimeout(timeout);
+  }, [message]);
+
   return (
     <View
       role="status"
@@ -54,6 +63,7 @@ export function ToastHost() {
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <FlashMessage
         position="top"
+        autoHide={false}
         animated={!isMotionReduced}
         MessageComponent={ToastMessage}
       />
