@@ -1,17 +1,9 @@
 import {differenceInDays} from 'date-fns';
 import {getIsoMonth, shiftDate, type IsoDate} from '@ledger/dates';
 import type {Movement} from '@ledger/entities';
-import type {Hundredths} from '@ledger/money';
-import type {Zone} from '@ledger/movementTypes';
 import type {Settings} from '@ledger/settings';
-import {
-  countMovements,
-  getBalanceChange,
-  getCashFlow,
-  getZoneTotal,
-  type CashFlow,
-} from '@ledger/totals';
-import {sumCostBases} from '@ledger/valuation';
+import {countMovements, getCashFlow, type CashFlow} from '@ledger/totals';
+import {getZoneTotals, type ZoneTotals} from '@ledger/zoneTotals';
 import type {LedgerDependencies} from './dependencies';
 import type {RepeatedMovement} from './repository';
 
@@ -22,7 +14,7 @@ const BACKUP_PROMPT_MIN_MOVEMENTS = 20;
 const BACKUP_PROMPT_INTERVAL_DAYS = 30;
 
 export interface HubSummary {
-  zoneTotals: Record<Zone, Hundredths>;
+  zoneTotals: ZoneTotals;
   monthCashFlow: CashFlow;
   movementCount: number;
   latestMovements: Movement[];
@@ -42,12 +34,7 @@ export function loadHubSummary(
       {limit: LATEST_MOVEMENT_COUNT},
     );
     return {
-      zoneTotals: {
-        balance: getBalanceChange(sums),
-        savings: getZoneTotal(sums, 'savings'),
-        crypto: sumCostBases(positions.values()),
-        investments: getZoneTotal(sums, 'investments'),
-      },
+      zoneTotals: getZoneTotals(sums, positions.values()),
       monthCashFlow: getCashFlow(
         await reader.sumMovementsByMonth(month, month),
       ),
