@@ -6,6 +6,12 @@ import {exportBackup as exportBackupFile} from '@services/backupExport';
 import {FileTooLargeError} from '@services/textFiles';
 import {useLedgerWrite} from './useLedgerWrite';
 
+/**
+ * iOS never reports a share sheet that an extension closed on cancellation, so
+ * the lock also ends this long after the file is built. The sheet is up by then.
+ */
+const SHARE_SHEET_TIMEOUT_MS = 5000;
+
 /** `exportBackup` reports a success or a failure in a toast, and never rejects. */
 export function useBackupExport() {
   const {t} = useTranslation();
@@ -13,14 +19,25 @@ export function useBackupExport() {
   const [isExporting, setIsExporting] = useState(false);
   const isLocked = useRef(false);
 
+  function releaseLock(): void {
+    isLocked.current = false;
+    setIsExporting(false);
+  }
+
   async function exportBackup(): Promise<void> {
     if (isLocked.current) {
       return;
     }
     isLocked.current = true;
     setIsExporting(true);
+    let releaseTimer: ReturnType<typeof setTimeout> | undefined;
     try {
-      if ((await runWrite(exportBackupFile)) === 'saved') {
+      const outcome = await runWrite(dependencies =>
+        exportBackupFile(dependencies, () => {
+          releaseTimer = setTimeout(releaseLock, SHARE_SHEET_TIMEOUT_MS);
+        }),
+      );
+      if (outcome === 'saved') {
         showToast(t('backup.export.saved'));
       }
     } catch (error) {
@@ -31,8 +48,8 @@ export function useBackupExport() {
         'danger',
       );
     }
-    isLocked.current = false;
-    setIsExporting(false);
+    clearTimeout(releaseTimer);
+    releaseLock();
   }
 
   return {exportBackup, isExporting};

@@ -39,13 +39,15 @@ export async function createBackupText(
   return text;
 }
 
-/** Offers the backup to the share sheet or the save dialog. */
+/** Builds the file, calls `onFileReady`, then opens the share sheet or save dialog. */
 export async function exportBackup(
   dependencies: ServiceDependencies,
+  onFileReady?: () => void,
 ): Promise<'saved' | 'cancelled'> {
   const now = dependencies.clock.now();
   const exportedAt = now.toISOString();
   const text = await createBackupText(dependencies, exportedAt);
+  onFileReady?.();
   const outcome = await dependencies.fileAccess
     .saveFile({
       name: `fourfold-backup-${toIsoDate(now)}.json`,

@@ -1,8 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createPickedFile} from '../fakes/fakeFileAccess';
 import {buildMixedLedger} from '../support/backups';
 import {renderApp} from '../support/renderApp';
-import {pressButton, typeText} from '../support/userActions';
+import {flushUpdates, pressButton, typeText} from '../support/userActions';
 
 const CONFIRMATION_LABEL = 'Type ERASE to confirm';
 
@@ -125,6 +125,47 @@ describe('the export before an erase', () => {
     await pressButton('Export a backup first');
 
     expect(screen.queryByText(/Backup exported|Couldn't/)).toBeNull();
+  });
+
+  describe('while the share sheet has not answered', () => {
+    const answerCallbacks: ((outcome: 'cancelled') => void)[] = [];
+
+    async function startExport() {
+      const {fileAccess} = await openErase();
+      const saveFile = jest
+        .spyOn(fileAccess, 'saveFile')
+        .mockImplementation(
+          () => new Promise(resolve => answerCallbacks.push(resolve)),
+        );
+      await pressButton('Export a backup first');
+      return saveFile;
+    }
+
+    async function cancelExports() {
+      answerCallbacks.splice(0).forEach(answer => answer('cancelled'));
+      await flushUpdates();
+    }
+
+    it('ignores a second tap', async () => {
+      const saveFile = await startExport();
+
+      await pressButton('Export a backup first');
+      await cancelExports();
+
+      expect(saveFile).toHaveBeenCalledTimes(1);
+    });
+
+    it('becomes available again after a timeout', async () => {
+      const saveFile = await startExport();
+
+      await waitFor(() =>
+        expect(screen.queryByLabelText('Loading')).toBeNull(),
+      );
+      await pressButton('Export a backup first');
+      await cancelExports();
+
+      expect(saveFile).toHaveBeenCalledTimes(2);
+    });
   });
 
   it('shows an error when the file cannot be saved', async () => {

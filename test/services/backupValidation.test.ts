@@ -140,6 +140,12 @@ describe('a record', () => {
     });
   });
 
+  it('is labelled without the invalid parts of its name', async () => {
+    expect(
+      await findProblemWith('goals.0.name', `Trip\0${'x'.repeat(500)}`),
+    ).toMatchObject({record: {label: `Trip ${'x'.repeat(35)}`}});
+  });
+
   it('may be dated far in the future', async () => {
     expect(
       await findProblemWith(

@@ -56,6 +56,14 @@ export function isJsonObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+/** The text may be what is invalid: too long, or with control characters. */
+function toDisplayableLabel(text: string): string | null {
+  const label = text
+    .slice(0, MAX_LABEL_LENGTH)
+    .replace(/[\p{Cc}\p{Cs}]/gu, ' ');
+  return label.trim() || null;
+}
+
 export function locateRecord(
   list: RecordList,
   index: number,
@@ -64,7 +72,7 @@ export function locateRecord(
   const {symbol, name, occurredAt} = isJsonObject(record) ? record : {};
   const date = typeof occurredAt === 'string' ? getLocalDate(occurredAt) : null;
   const label = [symbol, name, date].find(value => typeof value === 'string');
-  return {list, index, label: label?.slice(0, MAX_LABEL_LENGTH).trim() || null};
+  return {list, index, label: toDisplayableLabel(label ?? '')};
 }
 
 export function createBackupFieldError(

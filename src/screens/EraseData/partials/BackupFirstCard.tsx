@@ -28,7 +28,12 @@ export function BackupFirstCard({disabled}: {disabled: boolean}) {
         title={t('backup.erase.exportFirst')}
         subtitle={subtitle}
         trailing={
-          isExporting ? <ActivityIndicator color={colors.link} /> : undefined
+          isExporting ? (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.link}
+            />
+          ) : undefined
         }
         disabled={disabled}
         onPress={exportBackup}
