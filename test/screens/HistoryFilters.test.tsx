@@ -12,6 +12,7 @@ import {getRowLabels, renderHistory, searchNotes} from '../support/history';
 import type {TestOptions} from '../support/testDependencies';
 import {
   chooseOption,
+  openTab,
   pickDate,
   pressButton,
   toggleCheckbox,
@@ -157,6 +158,27 @@ describe('references', () => {
     expect(
       screen.getByRole('button', {name: 'Category'}),
     ).toHaveAccessibilityValue({text: 'Any'});
+  });
+
+  it('keeps a removable chip for an asset that is then deleted', async () => {
+    await openPanel({
+      ledger: {
+        assets: [buildAsset()],
+        movements: [buildMovement('income', 5_00)],
+      },
+    });
+    await pressButton('Goal, asset or direction');
+    await chooseOption('BTC · Bitcoin');
+    await pressButton('Show results');
+
+    await openTab('Crypto');
+    await pressButton(/^Bitcoin,/);
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await pressButton('Delete asset');
+    await openTab('History');
+
+    expect(getChip('Deleted asset')).toBeOnTheScreen();
   });
 
   it('drops the reference when its chip is pressed', async () => {
