@@ -1,0 +1,176 @@
+import {isBlankAmount, parseAmountCell, type AmountCell} from './amountCell';
+import {cacheByKey} from './cache';
+import {
+  AMOUNT_ROLES,
+  listNoteIndexes,
+  parseColumnName,
+  type ColumnRoles,
+} from './columns';
+import {toCurrencyLabel} from './currencyLabels';
+import {parseDateCell, type DateCell} from './dateCell';
+import {unescapeFormula} from './formulaEscape';
+import type {CsvRecord} from './records';
+import type {SkipReason} from './remarks';
+import type {CsvTable} from './table';
+import {parseOffset, splitTrailingTime} from './timeCell';
+import {findMarker, type ColumnRole, type Marker} from './vocabulary';
+
+const NOTE_SEPARATOR = ' · ';
+const MAX_MARKER_LENGTH = 20;
+const COLUMN_MARKERS = {
+  amount: null,
+  income: 'inflow',
+  expense: 'outflow',
+} as const;
+
+type SkipMarker = Extract<Marker, SkipReason>;
+export type TypeMarker = Exclude<Marker, SkipMarker>;
+
+/** One amount of a row, before the formats of its columns are known. */
+export interface Entry {
+  record: CsvRecord;
+  dateText: string;
+  date: DateCell;
+  amountText: string;
+  amount: AmountCell;
+  marker: TypeMarker | null;
+  currencyLabel: string;
+  categoryName: string;
+  note: string;
+}
+
+/** A skipped row's date still tells the order of its column. */
+export interface SkippedEntry {
+  record: CsvRecord;
+  reason: SkipReason;
+  date: DateCell | null;
+}
+
+function isSkipMarker(marker: Marker | null): marker is SkipMarker {
+  return (
+    marker === 'transfer' ||
+    marker === 'openingBalance' ||
+    marker === 'total' ||
+    marker === 'zoneMovement'
+  );
+}
+
+/** A stated type wins, so that an expense can be in a category named "Transfer". */
+function pickMarker(typeMarker: Marker | null, labelMarker: Marker | null) {
+  const isTypeStated =
+    typeMarker !== null && typeMarker !== 'inflow' && typeMarker !== 'outflow';
+  return !isTypeStated && isSkipMarker(labelMarker) ? labelMarker : typeMarker;
+}
+
+/** "Transfer" does not count here: as a note, it is often a payment to someone. */
+function findNoteMarker(note: string): Marker | null {
+  const marker = note.length <= MAX_MARKER_LENGTH ? findMarker(note) : null;
+  return marker === 'total' || marker === 'openingBalance' ? marker : null;
+}
+
+function readDate(dateText: string, timeText: string, zoneText: string) {
+  const date = parseDateCell(dateText);
+  const time = timeText === '' ? date?.time : splitTrailingTime(timeText).time;
+  if (date === null || !time) {
+    return timeText === '' ? date : null;
+  }
+  const offset = time.offset ?? parseOffset(zoneText);
+  return {readings: date.readings, time: {clock: time.clock, offset}};
+}
+
+function findDatelessReason({cells}: CsvRecord, dateText: string): SkipReason {
+  const startsWithTotal = (cell: string) =>
+    findMarker(cell.split(' ', 1).join('')) === 'total' ||
+    findMarker(cell) === 'total';
+  if (cells.some(startsWithTotal)) {
+    return 'total';
+  }
+  return dateText === '' ? 'noDate' : 'invalidDate';
+}
+
+/** An unquoted delimiter, as in 12,50, shifts every later cell of its row. */
+function createExtraCellCheck({columnNames, records}: CsvTable) {
+  const width = columnNames.length;
+  const widerCount = records.filter(({cells}) => cells.length > width).length;
+  const isPaddingUsual = widerCount > records.length / 2;
+  return ({cells}: CsvRecord) =>
+    cells.length > width &&
+    (!isPaddingUsual || cells.slice(width).some(Boolean));
+}
+
+/** A row with both an income and an expense gives two entries. */
+export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
+  const getMarker = cacheByKey(findMarker);
+  const getCurrencyLabel = cacheByKey(toCurrencyLabel);
+  const hasExtraCells = createExtraCellCheck(table);
+  const dateHeader = table.columnNames[roles.indexOf('date')]?.toLowerCase();
+  const noteIndexes = listNoteIndexes(table.columnNames, roles);
+  const amountColumns = AMOUNT_ROLES.filter(role => roles.includes(role)).map(
+    role => ({
+      role,
+      ...parseColumnName(table.columnNames[roles.indexOf(role)] ?? ''),
+    }),
+  );
+
+  function readNote({cells}: CsvRecord): string {
+    const parts = noteIndexes.map(index => unescapeFormula(cells[index] ?? ''));
+    return [...new Set(parts)].filter(Boolean).join(NOTE_SEPARATOR);
+  }
+
+  return function readEntries(record: CsvRecord): (Entry | SkippedEntry)[] {
+    if (record.isMalformed || hasExtraCells(record)) {
+      const reason = record.isMalformed ? 'malformed' : 'extraCells';
+      return [{record, reason, date: null}];
+    }
+    const getCell = (role: ColumnRole) =>
+      record.cells[roles.indexOf(role)] ?? '';
+    const dateText = getCell('date');
+    const date = readDate(dateText, getCell('time'), getCell('timeZone'));
+    const skipRow = (reason: SkipReason) => ({record, reason, date});
+    if (dateText !== '' && dateText.toLowerCase() === dateHeader) {
+      return [skipRow('repeatedHeader')];
+    }
+    const categoryName = unescapeFormula(getCell('category'));
+    const note = readNote(record);
+    const marker = pickMarker(
+      getMarker(getCell('type')),
+      categoryName === '' ? findNoteMarker(note) : getMarker(categoryName),
+    );
+    if (isSkipMarker(marker)) {
+      return [skipRow(marker)];
+    }
+    if (date === null) {
+      return [skipRow(findDatelessReason(record, dateText))];
+    }
+    const filledColumns = amountColumns.filter(
+      ({role}) => !isBlankAmount(getCell(role)),
+    );
+    if (filledColumns.length === 0) {
+      const hasZero = amountColumns.some(({role}) =>
+        getCell(role).includes('0'),
+      );
+      return [skipRow(hasZero ? 'zeroAmount' : 'noAmount')];
+    }
+    return filledColumns.map(column => {
+      const amountText = getCell(column.role);
+      const amount = parseAmountCell(amountText);
+      if (amount === null) {
+        return skipRow('invalidAmount');
+      }
+      return {
+        record,
+        dateText,
+        date,
+        amountText,
+        amount,
+        marker: COLUMN_MARKERS[column.role] ?? marker,
+        currencyLabel:
+          getCurrencyLabel(getCell('currency')) ||
+          amount.currencyLabel ||
+          column.currencyLabel,
+        categoryName,
+        note,
+      };
+    });
+  };
+}
