@@ -24,12 +24,10 @@ export async function readMovementsInBatches(
 
 export async function readSnapshot(
   reader: LedgerReader,
-  onBatch?: BatchCallback,
 ): Promise<LedgerSnapshot> {
   const movements: Movement[] = [];
   await readMovementsInBatches(reader, batch => {
     movements.push(...batch);
-    return onBatch?.(movements.length);
   });
   return {...(await reader.getCatalog()), movements};
 }

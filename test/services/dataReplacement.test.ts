@@ -82,16 +82,13 @@ describe('eraseAllData', () => {
 
   it('cancels the scheduled notifications', async () => {
     const dependencies = await createTestDependencies();
-    await dependencies.notifier.schedule(
-      {
-        id: 'daily',
-        title: 'Fourfold',
-        body: 'Reminder',
-        fireAt: new Date(NOW),
-        target: {kind: 'daily'},
-      },
-      'Reminders',
-    );
+    await dependencies.notifier.schedule({
+      id: 'daily',
+      title: 'Fourfold',
+      body: 'Reminder',
+      fireAt: new Date(NOW),
+      target: {kind: 'daily'},
+    });
 
     await eraseAllData(dependencies, en.presetCategories);
 
