@@ -9,6 +9,9 @@ import {SPACING} from '@constants/tokens';
 import {useFormatter} from '@context/formatter';
 import type {DirectionSummary} from '@services/investments';
 
+/** Past this, the longest amount is wider than the card on the narrowest phone. */
+const MAX_AMOUNT_FONT_SCALE = 1.25;
+
 export function DirectionCard({
   direction,
   totals,
@@ -53,7 +56,11 @@ export function DirectionCard({
             </AppText>
           </View>
         </View>
-        <Amount variant="header" value={totals.total} />
+        <Amount
+          variant="section"
+          value={totals.total}
+          maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+        />
       </View>
       {purpose !== '' && <AppText numberOfLines={3}>{purpose}</AppText>}
       <AppText variant="caption" color="textMuted">
