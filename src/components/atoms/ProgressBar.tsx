@@ -14,9 +14,16 @@ interface ProgressBarProps {
   percent: number;
   tone: Tone;
   label: string;
+  /** False for a value that changes faster than the animation runs. */
+  isAnimated?: boolean;
 }
 
-export function ProgressBar({percent, tone, label}: ProgressBarProps) {
+export function ProgressBar({
+  percent,
+  tone,
+  label,
+  isAnimated = true,
+}: ProgressBarProps) {
   const {colors} = useTheme();
   const animatedPercent = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({
@@ -24,8 +31,10 @@ export function ProgressBar({percent, tone, label}: ProgressBarProps) {
   }));
 
   useEffect(() => {
-    animatedPercent.value = withTiming(percent, {duration: DURATION.medium});
-  }, [animatedPercent, percent]);
+    animatedPercent.value = isAnimated
+      ? withTiming(percent, {duration: DURATION.medium})
+      : percent;
+  }, [animatedPercent, percent, isAnimated]);
 
   return (
     <View

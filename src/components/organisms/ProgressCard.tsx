@@ -27,7 +27,12 @@ export function ProgressCard({title, percent, message}: ProgressCardProps) {
           {formatPercent(percent)}
         </AppText>
       </View>
-      <ProgressBar percent={percent} tone="balance" label={title} />
+      <ProgressBar
+        isAnimated={false}
+        percent={percent}
+        tone="balance"
+        label={title}
+      />
       {message && <AppText color="textMuted">{message}</AppText>}
     </Card>
   );

@@ -20,6 +20,7 @@ export interface SummaryFigure {
 interface SummaryCardProps {
   label: string;
   amount: Hundredths;
+  signMode?: SignMode;
   amountTestID?: string;
   figures?: readonly SummaryFigure[];
   children?: ReactNode;
@@ -29,6 +30,7 @@ interface SummaryCardProps {
 export function SummaryCard({
   label,
   amount,
+  signMode,
   amountTestID,
   figures = [],
   children,
@@ -47,6 +49,7 @@ export function SummaryCard({
           <Amount
             testID={amountTestID}
             value={amount}
+            signMode={signMode}
             variant="display"
             color={amount < 0 ? 'onBrandNegative' : 'onBrand'}
           />
