@@ -4,6 +4,7 @@ import {
   CsvRefusalError,
   MAX_CSV_BYTE_COUNT,
   MAX_CSV_ROW_COUNT,
+  MAX_MALFORMED_ROW_COUNT,
 } from '@ledger/csv/refusals';
 import {
   detectTableLayout,
@@ -45,6 +46,7 @@ export async function parseCsvTable(
   };
   const onBatch = createBatchCallback(text.length, onProgress);
   let reportedIndex = 0;
+  let malformedCount = 0;
   for (const {records, endIndex} of parseRecordBatches(
     text,
     layout.delimiter,
@@ -55,6 +57,10 @@ export async function parseCsvTable(
       } else if (isTitleRecord(record, layout)) {
         table.titleRecords.push(record);
       }
+    }
+    malformedCount += records.filter(record => record.isMalformed).length;
+    if (malformedCount > MAX_MALFORMED_ROW_COUNT) {
+      throw new CsvRefusalError('unbalancedQuotes');
     }
     if (table.records.length > MAX_CSV_ROW_COUNT) {
       throw new CsvRefusalError('tooManyRows');

@@ -1,10 +1,13 @@
 import type {ImportPlan} from '@ledger/csv/plan';
 import type {Movement} from '@ledger/entities';
 import {parseRecord} from '@ledger/fieldSchemas';
+import type {Hundredths} from '@ledger/money';
 import {isZoneType} from '@ledger/movementTypes';
 import {categorySchema} from '@ledger/recordSchemas';
+import {getBalanceChange} from '@ledger/totals';
 import type {LedgerDependencies} from './dependencies';
 import {
+  assertBalanceConfirmed,
   assertLedgerTotals,
   enforceReferenceInvariants,
   type WriteOptions,
@@ -21,6 +24,16 @@ const DELETIONS_PER_BATCH = 2000;
 
 type ImportedRecords = Pick<ImportPlan, 'movements' | 'newCategories'>;
 
+/** Asks about a negative balance before the rows are written, not after all of them. */
+async function assertChangeConfirmed(
+  reader: LedgerReader,
+  balanceChange: Hundredths,
+  options: WriteOptions,
+): Promise<void> {
+  const balance = getBalanceChange(await reader.sumMovements({}));
+  assertBalanceConfirmed(balance + balanceChange, balanceChange, options);
+}
+
 /** Adds the plan's categories and movements in one transaction. */
 export function applyCsvImport(
   {repository}: LedgerDependencies,
@@ -29,6 +42,7 @@ export function applyCsvImport(
   onProgress?: ProgressCallback,
 ): Promise<void> {
   return repository.write(async writer => {
+    await assertChangeConfirmed(writer, getBalanceChange(movements), options);
     for (const category of newCategories) {
       await writer.putCategory(parseRecord(categorySchema, category));
     }
@@ -73,6 +87,7 @@ export function undoCsvImport(
 ): Promise<void> {
   return repository.write(async writer => {
     const movements = await readCurrentVersions(writer, imported.movements);
+    await assertChangeConfirmed(writer, -getBalanceChange(movements), options);
     const onBatch = createBatchCallback(movements.length, onProgress);
     for (
       let start = 0;

@@ -9,6 +9,12 @@ it.each([
   ['separators alone', '\ufeff\r\n,,,\r\n', 'empty'],
   ['a header alone', 'Date,Amount\n,\n', 'headerOnly'],
   ['plain text', 'Dear diary\nNothing today', 'singleColumn'],
+  ['201 columns', `Date,Amount${',x'.repeat(199)}\n${ROW}`, 'tooManyColumns'],
+  [
+    '501 rows with a stray quote',
+    `Date,Amount\n${'"a" b,1\n'.repeat(501)}`,
+    'unbalancedQuotes',
+  ],
   ['a backup', '{"app": "fourfold", "schemaVersion": 1}', 'json'],
   ['an .xlsx file', Buffer.from('504b030414000600ff', 'hex'), 'workbook'],
   ['an .xls file', Buffer.from('d0cf11e0a1b11ae100', 'hex'), 'workbook'],

@@ -74,6 +74,12 @@ describe('values', () => {
     expect(describeRemarks(plan.changed)).toEqual(['2 amountRounded']);
   });
 
+  it('refuses amounts whose sum cannot stay exact', async () => {
+    const text = `Date,Expense${'\n2027-03-01,999999999.99'.repeat(90_100)}`;
+
+    expect((await previewCsv(text)).problem).toBe('totalTooLarge');
+  });
+
   it('shortens a note of 201 characters and says so', async () => {
     const plan = await planCsv(
       createFile(`2027-03-01,-1,,${'🙂'.repeat(201)}`),

@@ -9,22 +9,24 @@ import {
 import {toCurrencyLabel} from './currencyLabels';
 import {parseDateCell, type DateCell} from './dateCell';
 import {unescapeFormula} from './formulaEscape';
+import {
+  createMarkerReader,
+  isSkipMarker,
+  isTotalRow,
+  type TypeMarker,
+} from './markers';
 import type {CsvRecord} from './records';
 import type {SkipReason} from './remarks';
 import type {CsvTable} from './table';
 import {parseOffset, splitTrailingTime} from './timeCell';
-import {findMarker, type ColumnRole, type Marker} from './vocabulary';
+import type {ColumnRole} from './vocabulary';
 
 const NOTE_SEPARATOR = ' · ';
-const MAX_MARKER_LENGTH = 20;
 const COLUMN_MARKERS = {
   amount: null,
   income: 'inflow',
   expense: 'outflow',
 } as const;
-
-type SkipMarker = Extract<Marker, SkipReason>;
-export type TypeMarker = Exclude<Marker, SkipMarker>;
 
 /** One amount of a row, before the formats of its columns are known. */
 export interface Entry {
@@ -46,26 +48,8 @@ export interface SkippedEntry {
   date: DateCell | null;
 }
 
-function isSkipMarker(marker: Marker | null): marker is SkipMarker {
-  return (
-    marker === 'transfer' ||
-    marker === 'openingBalance' ||
-    marker === 'total' ||
-    marker === 'zoneMovement'
-  );
-}
-
-/** A stated type wins, so that an expense can be in a category named "Transfer". */
-function pickMarker(typeMarker: Marker | null, labelMarker: Marker | null) {
-  const isTypeStated =
-    typeMarker !== null && typeMarker !== 'inflow' && typeMarker !== 'outflow';
-  return !isTypeStated && isSkipMarker(labelMarker) ? labelMarker : typeMarker;
-}
-
-/** "Transfer" does not count here: as a note, it is often a payment to someone. */
-function findNoteMarker(note: string): Marker | null {
-  const marker = note.length <= MAX_MARKER_LENGTH ? findMarker(note) : null;
-  return marker === 'total' || marker === 'openingBalance' ? marker : null;
+function readText(cell: string): string {
+  return unescapeFormula(cell).trim();
 }
 
 function readDate(dateText: string, timeText: string, zoneText: string) {
@@ -76,16 +60,6 @@ function readDate(dateText: string, timeText: string, zoneText: string) {
   }
   const offset = time.offset ?? parseOffset(zoneText);
   return {readings: date.readings, time: {clock: time.clock, offset}};
-}
-
-function findDatelessReason({cells}: CsvRecord, dateText: string): SkipReason {
-  const startsWithTotal = (cell: string) =>
-    findMarker(cell.split(' ', 1).join('')) === 'total' ||
-    findMarker(cell) === 'total';
-  if (cells.some(startsWithTotal)) {
-    return 'total';
-  }
-  return dateText === '' ? 'noDate' : 'invalidDate';
 }
 
 /** An unquoted delimiter, as in 12,50, shifts every later cell of its row. */
@@ -100,7 +74,7 @@ function createExtraCellCheck({columnNames, records}: CsvTable) {
 
 /** A row with both an income and an expense gives two entries. */
 export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
-  const getMarker = cacheByKey(findMarker);
+  const readMarker = createMarkerReader();
   const getCurrencyLabel = cacheByKey(toCurrencyLabel);
   const hasExtraCells = createExtraCellCheck(table);
   const dateHeader = table.columnNames[roles.indexOf('date')]?.toLowerCase();
@@ -113,7 +87,7 @@ export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
   );
 
   function readNote({cells}: CsvRecord): string {
-    const parts = noteIndexes.map(index => unescapeFormula(cells[index] ?? ''));
+    const parts = noteIndexes.map(index => readText(cells[index] ?? ''));
     return [...new Set(parts)].filter(Boolean).join(NOTE_SEPARATOR);
   }
 
@@ -130,17 +104,15 @@ export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
     if (dateText !== '' && dateText.toLowerCase() === dateHeader) {
       return [skipRow('repeatedHeader')];
     }
-    const categoryName = unescapeFormula(getCell('category'));
+    const categoryName = readText(getCell('category'));
     const note = readNote(record);
-    const marker = pickMarker(
-      getMarker(getCell('type')),
-      categoryName === '' ? findNoteMarker(note) : getMarker(categoryName),
-    );
+    const marker = readMarker(getCell('type'), categoryName, note);
     if (isSkipMarker(marker)) {
       return [skipRow(marker)];
     }
     if (date === null) {
-      return [skipRow(findDatelessReason(record, dateText))];
+      const reason = dateText === '' ? 'noDate' : 'invalidDate';
+      return [skipRow(isTotalRow(record) ? 'total' : reason)];
     }
     const filledColumns = amountColumns.filter(
       ({role}) => !isBlankAmount(getCell(role)),

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 /** Characters parsed at a time, and so the most that one record can have. */
 const WINDOW_LENGTH = 65_536;
 const MALFORMED_EXCERPT_LENGTH = 200;
+const CONTENT_PATTERN = /[^\s,;|]/;
 
 export interface CsvRecord {
   /** The line of the file on which the record starts, from 1. */
@@ -26,7 +27,7 @@ interface Dialect {
 
 /** CRLF counts as LF: its CR is trimmed off the last cell, so the two can mix. */
 function detectNewline(text: string): Dialect['newline'] {
-  return /\r*\n|\r+/.exec(text)?.[0].endsWith('\r') ? '\r' : '\n';
+  return /\r{0,2}\n|\r/.exec(text)?.[0].endsWith('\r') ? '\r' : '\n';
 }
 
 function countLines(cells: string[], newline: string): number {
@@ -75,6 +76,12 @@ export function* parseRecordBatches(
   let line = 1;
   while (index < text.length) {
     const window = text.slice(index, index + WINDOW_LENGTH);
+    // A spreadsheet can end with a million blank rows, which need no parser.
+    if (!CONTENT_PATTERN.test(window) && window.includes(newline)) {
+      line += countLines([window], newline) - 1;
+      index += window.lastIndexOf(newline) + 1;
+      continue;
+    }
     const {rows, parsedLength} = parseWindow(window, {delimiter, newline});
     const records: CsvRecord[] = [];
     for (const row of rows) {

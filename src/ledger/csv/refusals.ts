@@ -1,11 +1,16 @@
 export const MAX_CSV_MEGABYTES = 50;
 export const MAX_CSV_BYTE_COUNT = MAX_CSV_MEGABYTES * 1024 * 1024;
 export const MAX_CSV_ROW_COUNT = 200_000;
+export const MAX_CSV_COLUMN_COUNT = 200;
+/** Each malformed row restarts the parser, so a file of them would be slow. */
+export const MAX_MALFORMED_ROW_COUNT = 500;
 
 /** Each is a key of the `csv.refusals` translations. */
 export type CsvRefusal =
   | 'tooLarge'
   | 'tooManyRows'
+  | 'tooManyColumns'
+  | 'unbalancedQuotes'
   | 'empty'
   | 'headerOnly'
   | 'workbook'

@@ -1,7 +1,7 @@
 import {detectColumnRoles, findMissingColumn} from './columns';
 import {parseDateCell} from './dateCell';
 import {parseRecordBatches, type CsvRecord} from './records';
-import {CsvRefusalError} from './refusals';
+import {CsvRefusalError, MAX_CSV_COLUMN_COUNT} from './refusals';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How many non-blank records at the start of a file may be its header. */
@@ -51,7 +51,9 @@ function parseSample(text: string, delimiter: string): CsvRecord[] {
 }
 
 function hasDate({cells}: CsvRecord): boolean {
-  return cells.some(cell => parseDateCell(cell) !== null);
+  return cells
+    .slice(0, MAX_CSV_COLUMN_COUNT)
+    .some(cell => parseDateCell(cell) !== null);
 }
 
 function listCandidates(text: string, delimiter: string): Candidate[] {
@@ -60,7 +62,9 @@ function listCandidates(text: string, delimiter: string): Candidate[] {
   return sample
     .filter(({cells}) => cells.filter(Boolean).length > 1)
     .map(record => {
-      const roles = detectColumnRoles(record.cells);
+      const roles = detectColumnRoles(
+        record.cells.slice(0, MAX_CSV_COLUMN_COUNT),
+      );
       return {
         delimiter,
         record,
@@ -104,6 +108,9 @@ export function detectTableLayout(text: string): TableLayout {
     );
   }
   const {delimiter, record} = best;
+  if (record.cells.filter(Boolean).length > MAX_CSV_COLUMN_COUNT) {
+    throw new CsvRefusalError('tooManyColumns');
+  }
   const hasHeader = best.isCompleteHeader || !hasDate(record);
   return {
     delimiter,

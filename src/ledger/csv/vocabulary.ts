@@ -49,8 +49,8 @@ export const HEADER_SYNONYMS = {
  */
 // prettier-ignore
 const MARKER_VALUES = {
-  income: ['income', 'incomes', 'inc', 'ingreso', 'ingresos', 'einnahme', 'einnahmen'],
-  expense: ['expense', 'expenses', 'exp', 'gasto', 'gastos', 'egreso', 'ausgabe', 'ausgaben'],
+  income: ['income', 'incomes', 'inc', 'ingreso', 'ingresos', 'einnahme', 'einnahmen', 'revenu', 'receita', 'entrata'],
+  expense: ['expense', 'expenses', 'exp', 'gasto', 'gastos', 'egreso', 'ausgabe', 'ausgaben', 'dépense', 'despesa', 'spesa', 'uscita'],
   refund: ['refund', 'reembolso', 'devolución', 'erstattung'],
   adjust_in: ['adjust_in'],
   adjust_out: ['adjust_out'],

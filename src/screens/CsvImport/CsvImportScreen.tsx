@@ -51,6 +51,7 @@ export function CsvImportScreen() {
         <FileImport
           key={step.file.id}
           file={step.file}
+          isPicking={isPicking}
           onChooseFile={chooseFile}
         />
       )}

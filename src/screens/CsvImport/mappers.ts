@@ -91,14 +91,21 @@ export function getRemarkExcerpt(
   return excerpt || toExcerpt(cells);
 }
 
+/** Leaves out the columns without a name or a value, which spreadsheets pad rows with. */
 export function listColumns({columnNames, records}: CsvTable, t: TFunction) {
   const sample = records.slice(0, SAMPLE_ROW_COUNT);
-  return columnNames.map((name, index) => ({
-    name: toExcerpt([name]) || t('csv.columns.unnamed', {number: index + 1}),
-    example: toExcerpt([
-      sample.find(({cells}) => cells[index])?.cells[index] ?? '',
-    ]),
-  }));
+  return columnNames
+    .map((name, index) => ({
+      index,
+      name,
+      example: sample.find(({cells}) => cells[index])?.cells[index] ?? '',
+    }))
+    .filter(({name, example}) => name !== '' || example !== '')
+    .map(({index, name, example}) => ({
+      index,
+      name: toExcerpt([name]) || t('csv.columns.unnamed', {number: index + 1}),
+      example: toExcerpt([example]),
+    }));
 }
 
 export interface AnswerOption {

@@ -37,7 +37,7 @@ export function useImportWrites() {
         return OPERATIONS[name](dependencies, plan, options, percent =>
           setRunningWrite({name, percent}),
         ).catch(error => {
-          // The negative-balance question must not stand over a full progress bar.
+          // The negative-balance question is asked over the figures, not over the progress.
           setRunningWrite(null);
           throw error;
         });

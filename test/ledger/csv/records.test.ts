@@ -12,6 +12,12 @@ it('numbers lines across blank lines and line breaks in cells', () => {
   expect(records.map(({line}) => line)).toEqual([1, 6]);
 });
 
+it('counts 100,000 blank lines', () => {
+  const records = parseRecords(`a,b\n${',\r\n'.repeat(100_000)}c,d`);
+
+  expect(records.map(({line}) => line)).toEqual([1, 100_002]);
+});
+
 it('reads a file that mixes CRLF and LF', () => {
   const records = parseRecords('a,"b"\r\nc,d\ne,f\r\n');
 

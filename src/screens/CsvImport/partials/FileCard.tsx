@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
@@ -31,12 +31,13 @@ export function FileCard({
 }: FileCardProps) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const columns = useMemo(() => listColumns(file.table, t), [file, t]);
   const roleNames = COLUMN_ROLES.filter(role => roles.includes(role)).map(
     role => t(`csv.roles.${role}`),
   );
   const usage = t('csv.columns.usage', {
     usedCount: roles.filter(Boolean).length,
-    columnCount: roles.length,
+    columnCount: columns.length,
   });
 
   return (
@@ -72,7 +73,7 @@ export function FileCard({
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded &&
-        listColumns(file.table, t).map((column, index) => (
+        columns.map(({index, ...column}) => (
           <ColumnRow
             key={index}
             {...column}

@@ -11,11 +11,12 @@ import {PreviewList} from './PreviewList';
 
 interface FileImportProps {
   file: CsvFile;
+  isPicking: boolean;
   onChooseFile(): void;
 }
 
 /** The steps after a file was read: its preview, the write, and the result. */
-export function FileImport({file, onChooseFile}: FileImportProps) {
+export function FileImport({file, isPicking, onChooseFile}: FileImportProps) {
   const {t} = useTranslation();
   const state = useCsvPreview(file);
   const {runningWrite, importedPlan, writeError, importPlan, undoImport} =
@@ -65,6 +66,7 @@ export function FileImport({file, onChooseFile}: FileImportProps) {
       <PreviewFooter
         state={state}
         error={writeError}
+        isPicking={isPicking}
         onImport={importPlan}
         onChooseFile={onChooseFile}
       />

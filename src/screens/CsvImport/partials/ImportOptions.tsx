@@ -1,39 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/atoms/Card';
 import {SwitchRow} from '@components/molecules/SwitchRow';
-import {useSettings} from '@context/settings';
-import type {CsvPreview, ImportChoices} from '@services/csvPreview';
+import type {ImportPlan} from '@ledger/csv/plan';
+import type {ImportChoices} from '@services/csvPreview';
 
 interface ImportOptionsProps {
-  preview: CsvPreview;
+  plan: ImportPlan;
   choices: ImportChoices;
   onChange(changes: ImportChoices): void;
 }
 
 /** Shows only the switches that would change something for this file. */
-export function ImportOptions({
-  preview,
-  choices,
-  onChange,
-}: ImportOptionsProps) {
+export function ImportOptions({plan, choices, onChange}: ImportOptionsProps) {
   const {t} = useTranslation();
-  const {currency} = useSettings();
-  const {foreignCurrency, plan} = preview;
-  const refundCount = plan?.likelyRefundCount ?? 0;
-  const recordedCount = plan?.alreadyRecorded.length ?? 0;
-  if (foreignCurrency === null && refundCount === 0 && recordedCount === 0) {
+  const refundCount = plan.likelyRefundCount;
+  const recordedCount = plan.alreadyRecorded.length;
+  if (refundCount === 0 && recordedCount === 0) {
     return null;
   }
   return (
     <Card isList>
-      {foreignCurrency !== null && (
-        <SwitchRow
-          title={t('csv.options.relabel', {currency})}
-          subtitle={t('csv.options.relabelHint', {foreignCurrency, currency})}
-          value={choices.relabelsCurrency ?? false}
-          onChange={relabelsCurrency => onChange({relabelsCurrency})}
-        />
-      )}
       {refundCount > 0 && (
         <SwitchRow
           title={t('csv.options.refunds')}

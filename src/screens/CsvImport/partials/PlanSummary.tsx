@@ -27,6 +27,7 @@ export function PlanSummary({plan}: {plan: ImportPlan}) {
     <SummaryCard
       label={t('csv.summary.balanceChange')}
       amount={plan.balanceChange}
+      signMode="always"
       amountTestID="csv-balance-change"
       figures={[
         {label: t('csv.summary.income'), amount: cashFlow.income},

@@ -8,6 +8,8 @@ import type {PreviewState} from '../useCsvPreview';
 interface PreviewFooterProps {
   state: PreviewState;
   error: string | null;
+  /** Another file may be about to replace this one. */
+  isPicking: boolean;
   onImport(plan: ImportPlan): void;
   onChooseFile(): void;
 }
@@ -15,6 +17,7 @@ interface PreviewFooterProps {
 export function PreviewFooter({
   state,
   error,
+  isPicking,
   onImport,
   onChooseFile,
 }: PreviewFooterProps) {
@@ -54,7 +57,7 @@ export function PreviewFooter({
 
   return (
     <ScreenFooter error={error}>
-      <Button {...getButtonProps()} />
+      <Button isBusy={isPicking} {...getButtonProps()} />
     </ScreenFooter>
   );
 }

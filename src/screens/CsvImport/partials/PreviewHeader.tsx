@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {Notice} from '@components/molecules/Notice';
-import {useSettings} from '@context/settings';
 import {MAX_NEW_CATEGORY_COUNT} from '@ledger/csv/plan';
 import type {CsvFile} from '../useCsvFile';
 import type {PreviewState} from '../useCsvPreview';
 import {FileCard} from './FileCard';
+import {ForeignCurrencyChoice} from './ForeignCurrencyChoice';
 import {ImportOptions} from './ImportOptions';
 import {PlanSummary} from './PlanSummary';
 import {QuestionCard} from './QuestionCard';
@@ -18,7 +18,6 @@ interface PreviewHeaderProps {
 
 export function PreviewHeader({file, state, onChooseFile}: PreviewHeaderProps) {
   const {t} = useTranslation();
-  const {currency} = useSettings();
   const {preview, roles, choices, changeRole, changeChoices} = state;
   const {plan, problem, foreignCurrency, questions = []} = preview ?? {};
   const archivedNames = plan?.archivedCategories.map(({name}) => name) ?? [];
@@ -44,16 +43,10 @@ export function PreviewHeader({file, state, onChooseFile}: PreviewHeaderProps) {
         onChooseFile={onChooseFile}
       />
       {foreignCurrency && (
-        <Notice
-          kind="warning"
-          message={t('csv.foreignCurrency', {foreignCurrency, currency})}
-        />
-      )}
-      {preview && (
-        <ImportOptions
-          preview={preview}
-          choices={choices}
-          onChange={changeChoices}
+        <ForeignCurrencyChoice
+          foreignCurrency={foreignCurrency}
+          isRelabeled={choices.relabelsCurrency ?? false}
+          onChange={relabelsCurrency => changeChoices({relabelsCurrency})}
         />
       )}
       {questions.map(question => (
@@ -64,6 +57,9 @@ export function PreviewHeader({file, state, onChooseFile}: PreviewHeaderProps) {
           onAnswer={answer => changeChoices({[question.id]: answer})}
         />
       ))}
+      {plan && (
+        <ImportOptions plan={plan} choices={choices} onChange={changeChoices} />
+      )}
       {plan && plan.movements.length > 0 && <PlanSummary plan={plan} />}
       {plan?.movements.length === 0 && (
         <EmptyState
