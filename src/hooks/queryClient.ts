@@ -1,4 +1,8 @@
-import {notifyManager, QueryClient, useQueryClient} from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useCallback} from 'react';
 
 /** Prefixes the key of every query that a write makes stale. */

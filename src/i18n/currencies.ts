@@ -1,4 +1,5 @@
 import {data as isoCurrencies} from 'currency-codes';
+import spanishNames from './locales/es/currencyNames.json';
 
 export interface Currency {
   code: string;
@@ -22,3 +23,15 @@ export const CURRENCIES: Currency[] = isoCurrencies
   .map(({code, currency}) => ({code, name: currency}))
   .concat(RECENT_CURRENCIES)
   .sort((left, right) => (left.code < right.code ? -1 : 1));
+
+/** Hermes has no Intl.DisplayNames, so these are copied from Unicode CLDR. */
+const TRANSLATED_NAMES: Record<string, Record<string, string>> = {
+  es: spanishNames,
+};
+
+export function getCurrencyName(
+  {code, name}: Currency,
+  language: string,
+): string {
+  return TRANSLATED_NAMES[language]?.[code] ?? name;
+}

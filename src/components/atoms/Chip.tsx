@@ -57,7 +57,10 @@ export function Chip({
           {text}
         </AppText>
         {detail && (
-          <AppText variant="control" color={isSelected ? color : 'textMuted'}>
+          <AppText
+            variant="control"
+            color={isSelected ? color : 'textMuted'}
+            style={styles.detail}>
             {detail}
           </AppText>
         )}
@@ -68,7 +71,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', maxWidth: 280},
+  target: {justifyContent: 'center', maxWidth: 288},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,4 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   text: {flexShrink: 1},
+  detail: {flexShrink: 0},
 });

@@ -10,6 +10,8 @@ import {Touchable} from '../atoms/Touchable';
 
 /** Past this, the longest amount would leave no room for the title. */
 const MAX_AMOUNT_FONT_SCALE = 1.3;
+/** A longer amount is drawn smaller, for the same reason. */
+const MAX_FULL_SIZE_LENGTH = 14;
 
 export interface AmountRowContent extends TonedIcon {
   title: string;
@@ -36,7 +38,8 @@ export function AmountRow({
 }: AmountRowContent & {onPress?(): void}) {
   const {formatAmount} = useFormatter();
   const signMode = isSigned ? 'always' : 'negative';
-  const label = [title, subtitle, formatAmount(amount, signMode), caption]
+  const amountText = formatAmount(amount, signMode);
+  const label = [title, subtitle, amountText, caption]
     .filter(Boolean)
     .join(', ');
   const content = (
@@ -59,6 +62,11 @@ export function AmountRow({
         <Amount
           value={amount}
           signMode={signMode}
+          variant={
+            amountText.length > MAX_FULL_SIZE_LENGTH
+              ? 'captionStrong'
+              : 'strong'
+          }
           color={isSigned && amount > 0 ? 'positive' : 'text'}
           maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
         />

@@ -5,6 +5,7 @@ import {SIZE, SPACING} from '@constants/tokens';
 import {AppText} from '../atoms/AppText';
 import {Icon} from '../atoms/Icon';
 import {Touchable, type TouchableProps} from '../atoms/Touchable';
+import {SplitLine} from './SplitLine';
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -44,28 +45,22 @@ export function ListRow({
       {icon && (
         <Icon name={icon} color={isDestructive ? 'negative' : 'textMuted'} />
       )}
-      <View style={styles.titles}>
-        <AppText
-          variant="rowTitle"
-          color={isDestructive ? 'negative' : 'text'}
-          style={styles.title}>
-          {title}
-        </AppText>
+      <View style={styles.texts}>
+        <SplitLine>
+          <AppText
+            variant="rowTitle"
+            color={isDestructive ? 'negative' : 'text'}
+            style={styles.title}>
+            {title}
+          </AppText>
+          {valueText && <AppText color="textMuted">{valueText}</AppText>}
+        </SplitLine>
         {subtitle && (
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
         )}
       </View>
-      {valueText && (
-        <AppText
-          color="textMuted"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}>
-          {valueText}
-        </AppText>
-      )}
       {trailing}
     </Touchable>
   );
@@ -80,7 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.small,
   },
-  titles: {flex: 1},
+  texts: {flex: 1},
   title: {fontWeight: '400'},
-  value: {maxWidth: '50%', marginRight: -SPACING.tiny},
 });

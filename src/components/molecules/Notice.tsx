@@ -25,7 +25,14 @@ export function Notice({kind, message, action}: NoticeProps) {
   const isAlert = kind !== 'info';
   useAnnouncement(isAlert ? message : null);
   return (
-    <View style={[styles.notice, {backgroundColor: getTint(theme, tone)}]}>
+    <View style={[styles.notice, {backgroundColor: theme.colors.surface}]}>
+      {/* The tint is translucent, and would turn grey on the screen's background. */}
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          {backgroundColor: getTint(theme, tone)},
+        ]}
+      />
       {!action && <Icon name={icon} color={tone} size={20} />}
       <AppText
         role={isAlert ? 'alert' : undefined}
@@ -53,6 +60,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.badge,
+    overflow: 'hidden',
   },
   message: {flex: 1, paddingVertical: SPACING.gap, fontWeight: '400'},
   action: {maxWidth: '50%'},

@@ -10,6 +10,7 @@ import {
 import {SPACING} from '@constants/tokens';
 import {useFormatter} from '@context/formatter';
 import {AppText} from '../atoms/AppText';
+import {FitToWidth} from '../atoms/FitToWidth';
 import {PlainInput, type PlainInputProps} from '../atoms/PlainInput';
 import {FIELD_PADDING, FieldFrame} from './FieldFrame';
 
@@ -44,13 +45,11 @@ export function TextField({
         tabIndex={-1}
         onPress={() => inputRef.current?.focus()}
         style={styles.content}>
-        <AppText
-          aria-hidden
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}>
-          {inputProps.label}
-        </AppText>
+        <FitToWidth>
+          <AppText aria-hidden variant="caption" color="textMuted">
+            {inputProps.label}
+          </AppText>
+        </FitToWidth>
         <View style={styles.inputRow}>
           {format === 'money' && (
             <AppText aria-hidden variant="rowTitle" color="textMuted">
@@ -68,7 +67,14 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={inputProps.multiline ? styles.multiline : styles.singleLine}
+            style={
+              inputProps.multiline
+                ? styles.multiline
+                : [
+                    styles.singleLine,
+                    inputProps.value !== '' && styles.typedText,
+                  ]
+            }
             {...inputProps}
           />
         </View>
@@ -85,7 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.small,
   },
   inputRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
-  singleLine: {minHeight: 22, fontWeight: '500'},
+  singleLine: {minHeight: 22},
+  typedText: {fontWeight: '500'},
   multiline: {minHeight: 72, paddingTop: 2, textAlignVertical: 'top'},
   action: {paddingRight: SPACING.gap},
 });

@@ -97,7 +97,7 @@ export function getDetailRowContent(
     subtitle: joinDetails(date, price, note),
     amount: quantity ? movement.amount : effect,
     isSigned: !quantity,
-    maxLineCount: quantity ? 2 : 1,
+    maxLineCount: quantity ? 3 : 1,
     caption: fee ? t('ledger.fee', {fee: formatter.formatAmount(fee)}) : '',
   };
 }

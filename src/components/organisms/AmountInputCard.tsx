@@ -34,7 +34,9 @@ export function AmountInputCard({
 }: AmountInputCardProps) {
   const {colors} = useTheme();
   const {numberStyle, toAmountInputText} = useFormatter();
-  const prefix = (isNegative ? '−' : '') + numberStyle.currencySymbol;
+  const {currencySymbol} = numberStyle;
+  const symbolGap = /[a-z]$/i.test(currencySymbol) ? '\u00a0' : '';
+  const prefix = (isNegative ? '−' : '') + currencySymbol + symbolGap;
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const characterCount = prefix.length + inputProps.value.length + 1;
   const fittingFontSize =

@@ -1,71 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getCategoryIcon, type TonedIcon} from '@constants/icons';
-import {RADIUS, SPACING} from '@constants/tokens';
-import {useTheme} from '@context/theme';
+import {getCategoryIcon} from '@constants/icons';
 import {pickMostUsedCategories} from '@ledger/categories';
 import type {Category} from '@ledger/entities';
 import type {MovementSum} from '@ledger/totals';
-import {AppText} from '../atoms/AppText';
-import {FitToWidth} from '../atoms/FitToWidth';
-import {Icon} from '../atoms/Icon';
-import {Touchable} from '../atoms/Touchable';
+import {CategoryTile, TILE_SPACING} from '../molecules/CategoryTile';
 import {FieldError} from '../molecules/FieldError';
 import {OptionPicker} from './OptionPicker';
 
 /** With the tile that opens the full list, two rows of four. */
 const TILE_COUNT = 7;
-/** A longer name is cut short, since scaling would make it unreadable. */
-const MAX_SCALED_NAME_LENGTH = 13;
-const TILE_SPACING = 3;
-
-interface TileProps extends TonedIcon {
-  text: string;
-  label?: string;
-  /** Undefined for a tile that is not an option. */
-  isSelected?: boolean;
-  onPress(): void;
-}
-
-function Tile({
-  icon,
-  tone,
-  text,
-  label = text,
-  isSelected,
-  onPress,
-}: TileProps) {
-  const {colors} = useTheme();
-  const name = (
-    <AppText
-      variant="small"
-      color={isSelected ? 'onPrimary' : 'text'}
-      align="center"
-      numberOfLines={2}>
-      {text}
-    </AppText>
-  );
-  return (
-    <View style={styles.cell}>
-      <Touchable
-        role={isSelected === undefined ? 'button' : 'radio'}
-        label={label}
-        aria-checked={isSelected}
-        onPress={onPress}
-        style={[
-          styles.tile,
-          {backgroundColor: isSelected ? colors.primary : colors.surface},
-        ]}>
-        <Icon name={icon} color={isSelected ? 'onPrimary' : tone} />
-        {text.length > MAX_SCALED_NAME_LENGTH ? (
-          name
-        ) : (
-          <FitToWidth align="center">{name}</FitToWidth>
-        )}
-      </Touchable>
-    </View>
-  );
-}
 
 interface CategoryTilesProps {
   /** The categories that can be chosen, in sort order. */
@@ -96,7 +40,7 @@ export function CategoryTiles({
     <View>
       <View style={styles.grid}>
         {tiles.map(category => (
-          <Tile
+          <CategoryTile
             key={category.id}
             {...getCategoryIcon(category.icon)}
             text={category.name}
@@ -114,7 +58,7 @@ export function CategoryTiles({
           value={value}
           onChange={onChange}>
           {openPicker => (
-            <Tile
+            <CategoryTile
               icon="chevron-down"
               tone="neutral"
               text={t('common.all')}
@@ -131,14 +75,4 @@ export function CategoryTiles({
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_SPACING},
-  cell: {width: '25%', padding: TILE_SPACING},
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.tiny,
-    paddingVertical: 10,
-    paddingHorizontal: SPACING.tiny,
-    borderRadius: RADIUS.control,
-  },
 });

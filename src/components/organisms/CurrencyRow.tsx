@@ -1,12 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {CURRENCIES} from '@i18n/currencies';
+import {CURRENCIES, getCurrencyName} from '@i18n/currencies';
 import {ListRow} from '../molecules/ListRow';
 import {OptionPicker} from './OptionPicker';
-
-const CURRENCY_OPTIONS = CURRENCIES.map(({code, name}) => ({
-  value: code,
-  label: `${code} · ${name}`,
-}));
 
 interface CurrencyRowProps {
   currency: string;
@@ -15,9 +10,13 @@ interface CurrencyRowProps {
 
 /** A list row that opens the searchable ISO 4217 list, current currency first. */
 export function CurrencyRow({currency, onChange}: CurrencyRowProps) {
-  const {t} = useTranslation();
-  const current = CURRENCY_OPTIONS.filter(({value}) => value === currency);
-  const others = CURRENCY_OPTIONS.filter(({value}) => value !== currency);
+  const {t, i18n} = useTranslation();
+  const options = CURRENCIES.map(record => ({
+    value: record.code,
+    label: `${record.code} · ${getCurrencyName(record, i18n.language)}`,
+  }));
+  const current = options.filter(({value}) => value === currency);
+  const others = options.filter(({value}) => value !== currency);
   return (
     <OptionPicker
       title={t('common.currency')}

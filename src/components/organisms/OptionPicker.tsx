@@ -175,7 +175,12 @@ export function OptionPicker({
         selectedTextStyle={styles.hidden}
         containerStyle={[
           styles.sheet,
-          {backgroundColor: colors.background, width, maxHeight},
+          {
+            backgroundColor: colors.background,
+            borderColor: colors.surfaceMuted,
+            width,
+            maxHeight,
+          },
           // A fixed height keeps the search field still while the list shrinks.
           isSearchable && {height: maxHeight},
         ]}
@@ -194,7 +199,8 @@ const styles = StyleSheet.create({
     // Replaces the trigger's offset, which Dropdown applies on tablets.
     left: undefined,
     alignSelf: 'center',
-    borderWidth: 0,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

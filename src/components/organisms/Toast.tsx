@@ -13,6 +13,8 @@ import {AppText} from '../atoms/AppText';
 import {Icon} from '../atoms/Icon';
 
 const DURATIONS_MS = {success: 2200, danger: 5000};
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_CLEARANCE = 84;
 
 /** A form shows its errors inline instead: on iOS a toast lies under a modal. */
 export function showToast(
@@ -25,9 +27,9 @@ export function showToast(
 
 function ToastMessage({message}: MessageComponentProps) {
   const {colors} = useTheme();
-  const {top} = useSafeAreaInsets();
+  const {bottom} = useSafeAreaInsets();
   const isError = message.type === 'danger';
-  const color = isError ? 'onNegative' : 'onPrimary';
+  const color = isError ? 'onNegative' : 'surface';
 
   // The library's own timer starts after its animation, even once unmounted.
   useEffect(() => {
@@ -41,8 +43,8 @@ function ToastMessage({message}: MessageComponentProps) {
       style={[
         styles.toast,
         {
-          marginTop: top + SPACING.small,
-          backgroundColor: isError ? colors.negative : colors.primary,
+          marginBottom: bottom + BOTTOM_CLEARANCE,
+          backgroundColor: isError ? colors.negative : colors.text,
         },
       ]}>
       <Icon
@@ -62,7 +64,7 @@ export function ToastHost() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <FlashMessage
-        position="top"
+        position="bottom"
         autoHide={false}
         animated={!isMotionReduced}
         MessageComponent={ToastMessage}

@@ -45,22 +45,24 @@ export function AllocationChart({zoneTotals}: Pick<HubSummary, 'zoneTotals'>) {
       </RingChart>
       <View style={styles.legend}>
         {ZONES.map((zone, index) => (
-          <View key={zone} accessible style={styles.legendRow}>
-            <View style={[styles.dot, {backgroundColor: fills[zone]}]} />
-            <FitToWidth
-              style={zoneTotals[zone] < 0 ? styles.shortName : styles.name}>
-              <AppText>{t(`ledger.zones.${zone}`)}</AppText>
-            </FitToWidth>
-            {zoneTotals[zone] < 0 ? (
-              <FitToWidth align="right" style={styles.name}>
+          <View key={zone} accessible>
+            <View style={styles.legendRow}>
+              <View style={[styles.dot, {backgroundColor: fills[zone]}]} />
+              <FitToWidth style={styles.name}>
+                <AppText>{t(`ledger.zones.${zone}`)}</AppText>
+              </FitToWidth>
+              {zoneTotals[zone] >= 0 && (
+                <AppText variant="control">
+                  {formatPercent(shares[index] ?? 0)}
+                </AppText>
+              )}
+            </View>
+            {zoneTotals[zone] < 0 && (
+              <FitToWidth align="right">
                 <AppText variant="control" color="negative">
                   {formatAmount(zoneTotals[zone])}
                 </AppText>
               </FitToWidth>
-            ) : (
-              <AppText variant="control">
-                {formatPercent(shares[index] ?? 0)}
-              </AppText>
             )}
           </View>
         ))}
@@ -74,6 +76,5 @@ const styles = StyleSheet.create({
   legend: {flex: 1, gap: SPACING.small},
   legendRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},
   dot: {width: 10, height: 10, borderRadius: RADIUS.pill},
-  name: {flex: 3},
-  shortName: {flex: 2},
+  name: {flex: 1},
 });

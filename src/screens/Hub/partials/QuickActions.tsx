@@ -33,7 +33,7 @@ export function QuickActions() {
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    gap: SPACING.tiny,
+    gap: 6,
     marginHorizontal: -SPACING.tiny,
     paddingVertical: 2,
   },
