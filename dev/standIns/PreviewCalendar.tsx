@@ -14,14 +14,16 @@ import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {Touchable} from '@components/atoms/Touchable';
 import type {DatePickerProps} from '@context/dependencies';
+import {useSettings} from '@context/settings';
 import {toIsoDate} from '@ledger/dates';
 
 const DAYS_IN_GRID = 42;
 
 export function PreviewCalendar(props: DatePickerProps) {
   const {value, minimumDate, maximumDate, languageTag, accentColor} = props;
+  const {weekStart} = useSettings();
   const [month, setMonth] = useState(() => startOfMonth(value));
-  const firstDay = startOfWeek(month, {weekStartsOn: 1});
+  const firstDay = startOfWeek(month, {weekStartsOn: weekStart === 7 ? 0 : 1});
   const days = Array.from({length: DAYS_IN_GRID}, (_, index) =>
     addDays(firstDay, index),
   );

@@ -1,7 +1,7 @@
 import type {LedgerReader} from '@services/repository';
 import type {Storage} from './browserStorage';
 
-const SLOW_READ_DELAY_MS = 3000;
+const SLOW_READ_DELAY_MS = 10_000;
 
 function rejectCall(): Promise<never> {
   return Promise.reject(new Error('Simulated storage failure'));

@@ -67,7 +67,10 @@ export function useContainerDeletion(
         count === 0
           ? t('containers.deletion.title', {name})
           : t('containers.deletion.titleWithMovements', {name, count}),
-      message: count === 0 ? warning : `${describeBalance(impact)} ${warning}`,
+      message:
+        count === 0
+          ? warning
+          : `${describeBalance(impact)} ${t('containers.deletion.cashFlowStays')} ${warning}`,
       actions: [
         {
           value: true,

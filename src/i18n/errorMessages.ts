@@ -34,11 +34,12 @@ export function createErrorMessages(t: TFunction, formatter: Formatter) {
       case 'goalOverdrawn':
       case 'directionOverdrawn':
         return t(`errors.${violation.code}`, {
-          total: formatAmount(-violation.shortfall),
+          shortfall: formatAmount(violation.shortfall),
         });
       case 'holdingOversold':
         return t('errors.holdingOversold', {date: formatDate(violation.date)});
       case 'negativeBalance':
+        // The text breaks before the amount, or it could wrap after the minus.
         return t('errors.negativeBalance', {
           balance: formatAmount(violation.balance),
         });

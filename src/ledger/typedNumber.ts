@@ -9,7 +9,8 @@ export interface NumberStyle {
 export type ParseResult<T> =
   {ok: true; value: T} | {ok: false; reason: ValidationCode};
 
-const IGNORED_CHARACTERS = /[\s'’$¢£¤¥￥\u20a0-\u20cf\u200e\u200f\u061c٬]/g;
+const IGNORED_CHARACTERS =
+  /[\s'’$¢£¤¥￥円元원\u20a0-\u20cf\u200e\u200f\u061c٬]/g;
 /** Arabic-Indic, Persian and full-width digits: each block starts at 0x…0. */
 const NON_ASCII_DIGITS = /[٠-٩۰-۹０-９]/g;
 /** Thousands, or the two-digit groups of the Indian system. */

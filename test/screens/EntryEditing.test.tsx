@@ -65,6 +65,13 @@ it('shows the saved values when it is opened again', async () => {
   expect(screen.getByTestId('entry-amount')).toHaveDisplayValue('99.00');
 });
 
+it('restores the category when the type is changed back', async () => {
+  await openExpense();
+  await chooseOption('Income');
+  await chooseOption('Expense');
+  expect(screen.getByRole('radio', {name: 'Groceries'})).toBeChecked();
+});
+
 it('turns an expense into a transfer to savings', async () => {
   await openExpense();
   await pressButton('Change type');

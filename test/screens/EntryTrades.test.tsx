@@ -98,3 +98,17 @@ it('keeps a typed amount as the total when the type becomes a trade', async () =
   await typeText('Quantity', '4');
   expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('25');
 });
+
+it('shows a large calculated amount with grouping', async () => {
+  await openTradeForm();
+  await typeText('Quantity', '2');
+  await typeText('Unit price', '21000');
+  expect(screen.getByTestId('entry-amount')).toHaveDisplayValue('42,000.00');
+});
+
+it('keeps a typed total while there is no quantity to calculate one from', async () => {
+  await openTradeForm();
+  await typeText('Amount', '100');
+  await typeText('Unit price', '70');
+  expect(screen.getByTestId('entry-amount')).toHaveDisplayValue('100');
+});

@@ -22,6 +22,12 @@ it('spreads the values between the bottom and the top of the last columns', () =
   ]);
 });
 
-it('draws equal values at mid-height', () => {
-  expect(getLinePoints([50_00, 50_00], PLOT).map(({y}) => y)).toEqual([60, 60]);
+it('draws a 5% fall as 5% of the height', () => {
+  expect(getLinePoints([100_00, 95_00], PLOT).map(({y}) => y)).toEqual([
+    10, 15,
+  ]);
+});
+
+it('draws zeros on the baseline', () => {
+  expect(getLinePoints([0, 0], PLOT).map(({y}) => y)).toEqual([110, 110]);
 });

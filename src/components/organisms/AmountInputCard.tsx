@@ -3,6 +3,7 @@ import {StyleSheet, View, type TextInput} from 'react-native';
 import {RADIUS, SPACING, TYPOGRAPHY} from '@constants/tokens';
 import {useFormatter} from '@context/formatter';
 import {useTheme} from '@context/theme';
+import {parseTypedNumber} from '@ledger/typedNumber';
 import {AppText} from '../atoms/AppText';
 import {FitToWidth} from '../atoms/FitToWidth';
 import {PlainInput} from '../atoms/PlainInput';
@@ -28,17 +29,23 @@ interface AmountInputCardProps {
 /** The indigo card in which a form's dominant amount is typed. */
 export function AmountInputCard({
   hint,
+  value,
   error,
   isNegative = false,
   ...inputProps
 }: AmountInputCardProps) {
   const {colors} = useTheme();
-  const {numberStyle, toAmountInputText} = useFormatter();
+  const {numberStyle, formatQuantity, toAmountInputText} = useFormatter();
+  const [isFocused, setIsFocused] = useState(inputProps.autoFocus ?? false);
+  // Away from the caret, the number is shown as it was understood, with grouping.
+  const typedNumber = parseTypedNumber(value, numberStyle);
+  const text =
+    !isFocused && typedNumber.ok ? formatQuantity(typedNumber.value) : value;
   const {currencySymbol} = numberStyle;
   const symbolGap = /[a-z]$/i.test(currencySymbol) ? '\u00a0' : '';
   const prefix = (isNegative ? '−' : '') + currencySymbol + symbolGap;
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const characterCount = prefix.length + inputProps.value.length + 1;
+  const characterCount = prefix.length + text.length + 1;
   const fittingFontSize =
     availableWidth / characterCount / CHARACTER_WIDTH_RATIO;
   const fontSize = Math.max(
@@ -72,6 +79,9 @@ export function AmountInputCard({
           </AppText>
           <PlainInput
             inputMode="decimal"
+            value={text}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             allowFontScaling={false}
             placeholder={toAmountInputText(0)}
             placeholderTextColor={colors.onBrandMuted}

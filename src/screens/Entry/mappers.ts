@@ -43,18 +43,16 @@ export function getSelectableCatalog(
   };
 }
 
-/** Keeps `preferredId` if it is selectable. A sole record needs no tap. */
+/** Returns the first selectable of `preferredIds`. A sole record needs no tap. */
 export function chooseReferenceId(
   {categories, goals, assets, directions}: Catalog,
-  preferredId: string | null,
+  preferredIds: (string | null)[],
 ): string | null {
   const ids = [...categories, ...goals, ...assets, ...directions].map(
     ({id}) => id,
   );
-  if (preferredId !== null && ids.includes(preferredId)) {
-    return preferredId;
-  }
-  return ids.length === 1 ? (ids[0] ?? null) : null;
+  const candidates = ids.length === 1 ? ids : preferredIds;
+  return candidates.find(id => id !== null && ids.includes(id)) ?? null;
 }
 
 export function toEntryValues(
@@ -67,7 +65,7 @@ export function toEntryValues(
     type,
     referenceId: chooseReferenceId(
       getSelectableCatalog(catalog, type, initial),
-      getReferenceId(initial),
+      [getReferenceId(initial)],
     ),
     amount: amount ? toAmountInputText(amount) : '',
     quantity: quantity ? toInputText(quantity) : '',

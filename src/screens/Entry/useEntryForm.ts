@@ -81,7 +81,10 @@ export function useEntryForm(
     setValue('type', type, options);
     setValue(
       'referenceId',
-      chooseReferenceId(selectable, values.referenceId),
+      chooseReferenceId(selectable, [
+        values.referenceId,
+        defaultValues.referenceId,
+      ]),
       options,
     );
     form.clearErrors();

@@ -33,7 +33,7 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
       amount: '',
       categoryId: null,
       occurredAt: toOccurredAt(clock.now()),
-      note: '',
+      note: t('savings.spending.defaultNote', {name: goal.name}),
     },
   });
   const typedAmount = parseAmount(form.watch('amount'), numberStyle);

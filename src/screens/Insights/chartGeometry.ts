@@ -10,7 +10,7 @@ export interface Point {
 
 export interface LinePlot {
   width: number;
-  /** Where the highest and the lowest value are drawn. */
+  /** Where the ends of the axis are drawn. */
   top: number;
   bottom: number;
   columnCount: number;
@@ -27,16 +27,21 @@ export function getBarHeight(
     : 0;
 }
 
-/** Centres `values` in the last columns. Equal values are drawn at mid-height. */
+/** The axis includes zero, so a small change is drawn as a small one. */
+export function getAxisRange(values: readonly Hundredths[]) {
+  return {minimum: Math.min(0, ...values), maximum: Math.max(0, ...values)};
+}
+
+/** Centres `values` in the last columns. */
 export function getLinePoints(
   values: readonly Hundredths[],
   {width, top, bottom, columnCount}: LinePlot,
 ): Point[] {
-  const minimum = Math.min(...values);
-  const spread = Math.max(...values) - minimum;
+  const {minimum, maximum} = getAxisRange(values);
+  const spread = maximum - minimum;
   const firstColumn = columnCount - values.length;
   return values.map((value, index) => {
-    const heightRatio = spread === 0 ? 0.5 : (value - minimum) / spread;
+    const heightRatio = spread === 0 ? 0 : (value - minimum) / spread;
     return {
       x: ((firstColumn + index + 0.5) * width) / columnCount,
       y: bottom - heightRatio * (bottom - top),

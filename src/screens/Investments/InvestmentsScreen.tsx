@@ -49,7 +49,7 @@ export function InvestmentsScreen({navigation}: TabScreenProps<'Investments'>) {
           return (
             <ScreenScroll>
               <SummaryCard
-                label={t('investments.contributed')}
+                label={t('investments.invested')}
                 amount={total}
                 amountTestID="investments-total"
                 figures={[

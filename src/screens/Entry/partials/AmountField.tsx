@@ -16,8 +16,14 @@ export function AmountField({entry}: {entry: EntryFormState}) {
   });
   const isTrade = isTradeType(values.type);
   const isCalculated = isTrade && values.typedPriceField === 'unitPrice';
-  const calculatedText =
-    figures.amount === null ? '' : toAmountInputText(figures.amount);
+
+  function getText(): string {
+    // Without a quantity nothing can be calculated, so a typed total stays.
+    if (!isCalculated || values.quantity === '') {
+      return field.value;
+    }
+    return figures.amount === null ? '' : toAmountInputText(figures.amount);
+  }
 
   function getHint(): string {
     if (isCalculated && figures.amount === null) {
@@ -47,7 +53,7 @@ export function AmountField({entry}: {entry: EntryFormState}) {
       autoFocus={!isTrade}
       label={t('common.amount')}
       hint={getHint()}
-      value={isCalculated ? calculatedText : field.value}
+      value={getText()}
       onChangeText={changeAmount}
       error={fieldState.error?.message}
     />

@@ -12,7 +12,12 @@ import {
   HISTORY_MONTH_COUNT,
   type MonthEndTotal,
 } from '@services/zoneTotalHistory';
-import {getAreaPoints, getLinePoints, toSvgPoints} from '../chartGeometry';
+import {
+  getAreaPoints,
+  getAxisRange,
+  getLinePoints,
+  toSvgPoints,
+} from '../chartGeometry';
 import {describeHistory} from '../mappers';
 
 const HEIGHT = 150;
@@ -39,7 +44,7 @@ export function TotalLineChart({
   const points = getLinePoints(totals, {...PLOT, width});
   const selectedPoint =
     points[history.findIndex(({month}) => month === selectedMonth)];
-  const [minimum, maximum] = [Math.min(...totals), Math.max(...totals)];
+  const {minimum, maximum} = getAxisRange(totals);
   const labelProps = {
     variant: 'small',
     color: 'textMuted',
