@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+
 /** The layers of src/ that each layer may import. See docs/architecture.md. */
 const ALLOWED_LAYERS = {
   ledger: [],
@@ -31,6 +33,8 @@ const ALLOWED_LAYERS = {
 };
 const LAYERS = Object.keys(ALLOWED_LAYERS);
 
+const SCREEN_NAMES = readdirSync(`${__dirname}/src/screens`);
+
 const NATIVE_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
@@ -54,14 +58,23 @@ function restrictImports(forbiddenLayers, {allowNativePackages = false} = {}) {
       ],
       message: 'This import goes against the layer order.',
     },
+    {
+      group: SCREEN_NAMES.map(name => `../**/${name}/*`),
+      message: 'A screen imports no other screen.',
+    },
     {group: ['**/dev/*', '**/test/*'], message: 'src/ must stand alone.'},
   ];
-  const paths = allowNativePackages
-    ? []
-    : [
-        ...NATIVE_PACKAGES.map(name => ({name})),
-        {name: 'react-native', importNames: ['Share', 'Alert']},
-      ];
+  const nativePaths = [
+    ...NATIVE_PACKAGES.map(name => ({name})),
+    {name: 'react-native', importNames: ['Share', 'Alert']},
+  ];
+  const paths = [
+    {
+      name: 'date-fns',
+      message: 'Metro bundles all of it: import date-fns/<function>.',
+    },
+    ...(allowNativePackages ? [] : nativePaths),
+  ];
   return {'no-restricted-imports': ['error', {patterns, paths}]};
 }
 

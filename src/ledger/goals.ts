@@ -1,4 +1,6 @@
-import {addMonths, differenceInCalendarMonths, parseISO} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
+import {parseISO} from 'date-fns/parseISO';
 import {toIsoDate, type IsoDate} from './dates';
 import {Decimal} from './decimal';
 import type {Goal} from './entities';

@@ -1,4 +1,5 @@
-import {differenceInCalendarMonths, parseISO} from 'date-fns';
+import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
+import {parseISO} from 'date-fns/parseISO';
 import {getIsoMonth, shiftMonth, type IsoMonth} from './dates';
 import type {DateRange} from './periods';
 

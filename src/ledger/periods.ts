@@ -1,4 +1,6 @@
-import {endOfMonth, parseISO, startOfWeek} from 'date-fns';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfWeek} from 'date-fns/startOfWeek';
 import {shiftDate, toIsoDate, type IsoDate, type IsoMonth} from './dates';
 
 /** Both ends are inclusive. */

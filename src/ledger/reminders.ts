@@ -1,4 +1,7 @@
-import {addDays, differenceInMinutes, getISODay, parseISO} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {getISODay} from 'date-fns/getISODay';
+import {parseISO} from 'date-fns/parseISO';
 import {shiftDate, toIsoDate, toWallClockDate, type IsoDate} from './dates';
 import type {ReminderSchedule} from './entities';
 import type {Hundredths} from './money';

@@ -1,4 +1,4 @@
-import {differenceInDays} from 'date-fns';
+import {differenceInDays} from 'date-fns/differenceInDays';
 import {getIsoMonth, shiftDate, type IsoDate} from '@ledger/dates';
 import type {Movement} from '@ledger/entities';
 import type {Settings} from '@ledger/settings';

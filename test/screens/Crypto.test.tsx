@@ -88,7 +88,9 @@ it('lists a sold-out asset with its overall result', async () => {
     ],
   });
 
-  expect(screen.getByRole('heading', {name: 'No longer held'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', {name: 'No longer held'}),
+  ).toBeOnTheScreen();
   expect(
     screen.getByRole('button', {
       name: 'Bitcoin, 0 BTC, +€29.00, Overall result',

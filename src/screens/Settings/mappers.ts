@@ -1,4 +1,5 @@
-import {differenceInCalendarDays, parseISO} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {parseISO} from 'date-fns/parseISO';
 import type {TFunction} from 'i18next';
 import type {Formatter} from '@i18n/formatter';
 import {toIsoDate, type IsoDate} from '@ledger/dates';
