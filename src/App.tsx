@@ -20,11 +20,15 @@ function AppContent() {
   const {t} = useTranslation();
   const {appState, hasFailed, retry} = useStartUp();
 
-  if (!appState) {
+  // After a failed reload, appState may hold an outdated currency or catalog.
+  if (!appState || hasFailed) {
     return (
       <ThemeProvider preference="system">
         {hasFailed ? (
-          <FailureScreen title={t('errors.startTitle')} onRetry={retry} />
+          <FailureScreen
+            title={t(appState ? 'errors.loadTitle' : 'errors.startTitle')}
+            onRetry={retry}
+          />
         ) : (
           <LaunchScreen />
         )}

@@ -62,6 +62,7 @@ export function useLedgerForm<Values extends FieldValues, Output>({
   const {describeReason, describeWriteError} = useErrorMessages();
   const runConfirmedWrite = useConfirmedWrite();
   const [saveError, setSaveError] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
   const isLocked = useRef(false);
 
   const resolver: Resolver<Values, unknown, Output> = async (...parameters) => {
@@ -72,7 +73,7 @@ export function useLedgerForm<Values extends FieldValues, Output>({
     return result;
   };
   const form = useForm<Values, unknown, Output>({resolver, defaultValues});
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty, isSaving);
 
   function showWriteError(error: unknown) {
     const field = getViolatedField(getViolation(error));
@@ -89,12 +90,14 @@ export function useLedgerForm<Values extends FieldValues, Output>({
       return;
     }
     isLocked.current = true;
+    setIsSaving(true);
     setSaveError(null);
     const outcome = await runConfirmedWrite(request.write).catch(
       showWriteError,
     );
     if (!outcome) {
       isLocked.current = false;
+      setIsSaving(false);
       return;
     }
     // The lock stays, so a tap while the screen closes writes nothing.

@@ -114,6 +114,31 @@ it('duplicates a movement with the current date', async () => {
   });
 });
 
+it('asks for a goal when a deposit into an archived one is duplicated', async () => {
+  const goals = [
+    buildGoal({archived: true}),
+    buildGoal({id: 'car', name: 'Car'}),
+  ];
+  const movements = [INCOME, buildMovement('save_in', 300_00)];
+  const dependencies = await renderApp({ledger: {goals, movements}});
+  await pressButton(/^Trip, /);
+  await pressButton('Duplicate');
+  await pressButton('Save');
+  expect((await loadLedger(dependencies)).movements).toHaveLength(2);
+});
+
+it("offers an expense's archived category for its refund", async () => {
+  const categories = buildCategories().map(category => ({
+    ...category,
+    archived: category.id === 'groceries',
+  }));
+  const movements = [INCOME, buildMovement('expense', 110_00)];
+  await renderApp({ledger: {categories, movements}});
+  await pressButton(/^Groceries, /);
+  await pressButton('Record refund');
+  expect(screen.getByRole('radio', {name: 'Groceries'})).toBeChecked();
+});
+
 it("records a refund in the expense's category", async () => {
   const dependencies = await openExpense();
   await pressButton('Record refund');

@@ -155,6 +155,15 @@ describe('the export before an erase', () => {
       expect(saveFile).toHaveBeenCalledTimes(1);
     });
 
+    it('disables Erase, which would delete the unsaved file', async () => {
+      await startExport();
+
+      await typeText(CONFIRMATION_LABEL, 'ERASE');
+
+      expect(getEraseButton()).toBeDisabled();
+      await cancelExports();
+    });
+
     it('becomes available again after a timeout', async () => {
       const saveFile = await startExport();
 

@@ -1,8 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import type {Goal} from '@ledger/entities';
-import {buildMovement} from '../support/builders';
+import {buildCategories, buildGoal, buildMovement} from '../support/builders';
 import {loadLedger, loadZoneTotals} from '../support/ledgerAssertions';
-import {chooseOption, pressButton, typeText} from '../support/userActions';
+import {renderApp} from '../support/renderApp';
+import {
+  chooseOption,
+  openTab,
+  pressButton,
+  typeText,
+} from '../support/userActions';
 import {failNextWrite, renderGoalDetail} from '../support/zones';
 
 /** The goal holds 300.00, and the balance is 1,700.00. */
@@ -53,8 +59,21 @@ describe('spending 120 of 300', () => {
     });
   });
 
-  it('needs a category', async () => {
+  it('preselects the category Other', async () => {
     await renderSpendingForm();
+    expect(screen.getByRole('radio', {name: 'Other'})).toBeChecked();
+  });
+
+  it('needs a category while Other is archived', async () => {
+    const categories = buildCategories().map(category => ({
+      ...category,
+      archived: category.id === 'otherExpense',
+    }));
+    const movements = [buildMovement('save_opening', 300_00)];
+    await renderApp({ledger: {categories, goals: [buildGoal()], movements}});
+    await openTab('Savings');
+    await pressButton(/^Trip/);
+    await pressButton('Spend from goal');
     await typeText('Amount', '120');
     await pressButton('Save');
     expect(screen.getByText('Choose a category')).toBeOnTheScreen();

@@ -15,6 +15,14 @@ function getReferenceId(template: MovementTemplate): string | null {
   return (referenceKind && template[REFERENCE_FIELDS[referenceKind]]) ?? null;
 }
 
+/** Only a stored movement, or a refund of one, keeps an archived record. */
+function getKeptReferenceId(initial: MovementTemplate): string | null {
+  const isKept = 'id' in initial || initial.type === 'refund';
+  return isKept && !isWithdrawalType(initial.type)
+    ? getReferenceId(initial)
+    : null;
+}
+
 /**
  * Returns the records that a movement of `type` can refer to. An archived one
  * can be withdrawn from, and stays available to the movement that began with it.
@@ -25,9 +33,7 @@ export function getSelectableCatalog(
   initial: MovementTemplate,
 ): Catalog {
   const {referenceKind, categoryKind} = MOVEMENT_RULES[type];
-  const keptId = isWithdrawalType(initial.type)
-    ? null
-    : getReferenceId(initial);
+  const keptId = getKeptReferenceId(initial);
   const isSelectable = (record: {id: string; archived: boolean}) =>
     !record.archived || isWithdrawalType(type) || record.id === keptId;
   return {
@@ -61,12 +67,15 @@ export function toEntryValues(
   {toAmountInputText, toInputText}: Formatter,
 ): EntryValues {
   const {type, amount, quantity, unitPrice, fee, occurredAt, note} = initial;
+  const initialId = getReferenceId(initial);
+  const chosenId = chooseReferenceId(
+    getSelectableCatalog(catalog, type, initial),
+    [initialId],
+  );
   return {
     type,
-    referenceId: chooseReferenceId(
-      getSelectableCatalog(catalog, type, initial),
-      [getReferenceId(initial)],
-    ),
+    // No other record replaces an archived one without the person's choice.
+    referenceId: initialId === null || chosenId === initialId ? chosenId : null,
     amount: amount ? toAmountInputText(amount) : '',
     quantity: quantity ? toInputText(quantity) : '',
     unitPrice: unitPrice ? toInputText(unitPrice) : '',

@@ -6,6 +6,7 @@ import {RecordCountTable} from '@components/organisms/RecordCountTable';
 import {ScreenFooter} from '@components/templates/ScreenFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
+import {useBackupExport} from '@hooks/useBackupExport';
 import {useStoredRecordCounts} from '@hooks/useStoredRecordCounts';
 import {BackupFirstCard} from './partials/BackupFirstCard';
 import {CONFIRMATION_WORD, useEraseData} from './useEraseData';
@@ -21,13 +22,18 @@ export function EraseDataScreen() {
     status,
     confirmErase,
   } = useEraseData();
+  const {exportBackup, isExporting} = useBackupExport();
   const isErasing = status === 'erasing';
 
   return (
     <ScreenLayout variant="detail" title={t('backup.erase.title')}>
       <ScreenScroll>
         <Notice kind="warning" message={t('backup.erase.warning')} />
-        <BackupFirstCard disabled={isErasing} />
+        <BackupFirstCard
+          disabled={isErasing}
+          isExporting={isExporting}
+          onExport={exportBackup}
+        />
         <RecordCountTable
           title={t('backup.erase.records')}
           columns={[{counts}]}
@@ -51,7 +57,8 @@ export function EraseDataScreen() {
         <Button
           label={t('backup.erase.confirm')}
           variant="destructive"
-          disabled={!isConfirmed}
+          // An erase deletes temporary files, and the unsaved backup is one.
+          disabled={!isConfirmed || isExporting}
           isBusy={isErasing}
           onPress={confirmErase}
         />

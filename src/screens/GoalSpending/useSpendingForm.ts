@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useDialog} from '@components/organisms/DialogProvider';
+import {useCatalog} from '@context/catalog';
 import {useDependencies} from '@context/dependencies';
 import {useFormatter} from '@context/formatter';
 import {useLedgerForm} from '@hooks/useLedgerForm';
 import {useLedgerWrite} from '@hooks/useLedgerWrite';
+import {findPresetCategory} from '@ledger/categories';
 import {toOccurredAt} from '@ledger/dates';
 import type {Goal} from '@ledger/entities';
 import {shortTextSchema, withReason} from '@ledger/fieldSchemas';
@@ -17,6 +19,7 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
   const {t} = useTranslation();
   const {clock} = useDependencies();
   const {numberStyle, toAmountInputText} = useFormatter();
+  const {categories} = useCatalog();
   const showDialog = useDialog();
   const runWrite = useLedgerWrite();
   const {form, commit, saveError} = useLedgerForm({
@@ -31,7 +34,7 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
     }),
     defaultValues: {
       amount: '',
-      categoryId: null,
+      categoryId: findPresetCategory(categories, 'otherExpense')?.id ?? null,
       occurredAt: toOccurredAt(clock.now()),
       note: t('savings.spending.defaultNote', {name: goal.name}),
     },

@@ -5,15 +5,23 @@ import {ListRow} from '@components/molecules/ListRow';
 import {useFormatter} from '@context/formatter';
 import {useSettings} from '@context/settings';
 import {useTheme} from '@context/theme';
-import {useBackupExport} from '@hooks/useBackupExport';
 import {toOccurredAt} from '@ledger/dates';
 
-export function BackupFirstCard({disabled}: {disabled: boolean}) {
+interface BackupFirstCardProps {
+  disabled: boolean;
+  isExporting: boolean;
+  onExport(): void;
+}
+
+export function BackupFirstCard({
+  disabled,
+  isExporting,
+  onExport,
+}: BackupFirstCardProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatDateTime} = useFormatter();
   const {lastBackupAt} = useSettings();
-  const {exportBackup, isExporting} = useBackupExport();
   const subtitle =
     lastBackupAt === null
       ? t('backup.erase.noBackup')
@@ -36,7 +44,7 @@ export function BackupFirstCard({disabled}: {disabled: boolean}) {
           ) : undefined
         }
         disabled={disabled}
-        onPress={exportBackup}
+        onPress={onExport}
       />
     </Card>
   );
