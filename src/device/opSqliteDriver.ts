@@ -1,14 +1,14 @@
 import {open, type DB} from '@op-engineering/op-sqlite';
 import type {SqlDriver, SqlValue} from '@db/sqlDriver';
 
-const DATABASE_NAME = 'fourfold.sqlite';
+const SQLITE_FILE_NAME = 'fourfold.sqlite';
 
 /**
  * Keeps the default rollback journal. One connection gains no concurrency from
  * WAL, and a WAL file would retain the content of deleted rows.
  */
 function openDatabase(): DB {
-  const database = open({name: DATABASE_NAME});
+  const database = open({name: SQLITE_FILE_NAME});
   // Android may offer SQLite no writable directory for the temporary files of
   // VACUUM, large sorts and statement journals.
   database.executeSync('PRAGMA temp_store = MEMORY');

@@ -1,8 +1,8 @@
 import type {TFunction} from 'i18next';
 import {
+  addIsoDays,
   getLocalDate,
   getLocalTime,
-  shiftDate,
   type IsoDate,
   type IsoMonth,
   type OccurredAt,
@@ -67,9 +67,9 @@ export function createDateFormatter(
     hourCycle: 'h12',
   });
   const relativeDayNames = new Map<IsoDate, string>([
-    [shiftDate(today, -1), t('common.yesterday')],
+    [addIsoDays(today, -1), t('common.yesterday')],
     [today, t('common.today')],
-    [shiftDate(today, 1), t('common.tomorrow')],
+    [addIsoDays(today, 1), t('common.tomorrow')],
   ]);
 
   function formatRelativeDate(date: IsoDate): string {
@@ -101,6 +101,6 @@ export function createDateFormatter(
       capitalizeText(monthAndYear(`${month}-01`)),
     /** 1 is Monday, 7 is Sunday. */
     formatWeekday: (isoWeekday: number) =>
-      capitalizeText(weekdayName(shiftDate(A_MONDAY, isoWeekday - 1))),
+      capitalizeText(weekdayName(addIsoDays(A_MONDAY, isoWeekday - 1))),
   };
 }

@@ -53,11 +53,11 @@ export function replaceWallClock(
     : replacement;
 }
 
-export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
+export function addIsoDays(date: IsoDate, dayCount: number): IsoDate {
   return toIsoDate(addDays(parseISO(date), dayCount));
 }
 
-export function shiftMonth(month: IsoMonth, monthCount: number): IsoMonth {
+export function addIsoMonths(month: IsoMonth, monthCount: number): IsoMonth {
   return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 

@@ -1,6 +1,6 @@
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {parseISO} from 'date-fns/parseISO';
-import {getIsoMonth, shiftMonth, type IsoMonth} from './dates';
+import {addIsoMonths, getIsoMonth, type IsoMonth} from './dates';
 import type {DateRange} from './periods';
 
 /** Both ends are inclusive. */
@@ -38,7 +38,7 @@ export function listMonthsEndingAt(
   monthCount: number,
 ): IsoMonth[] {
   return Array.from({length: monthCount}, (_, index) =>
-    shiftMonth(lastMonth, index + 1 - monthCount),
+    addIsoMonths(lastMonth, index + 1 - monthCount),
   );
 }
 
@@ -57,5 +57,5 @@ export function getWindowEnd(
     parseISO(month),
   );
   const windowIndex = Math.max(Math.floor(monthsBack / windowMonthCount), 0);
-  return shiftMonth(latestMonth, -windowIndex * windowMonthCount);
+  return addIsoMonths(latestMonth, -windowIndex * windowMonthCount);
 }

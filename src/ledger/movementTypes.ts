@@ -51,8 +51,7 @@ export const MOVEMENT_RULES = {
 export type MovementType = keyof typeof MOVEMENT_RULES;
 export const MOVEMENT_TYPES = Object.keys(MOVEMENT_RULES) as MovementType[];
 
-/** The types that have a quick action. */
-export const EVERYDAY_TYPES = [
+export const QUICK_ACTION_TYPES = [
   'income',
   'expense',
   'save_in',

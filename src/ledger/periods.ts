@@ -1,7 +1,7 @@
 import {endOfMonth} from 'date-fns/endOfMonth';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfWeek} from 'date-fns/startOfWeek';
-import {shiftDate, toIsoDate, type IsoDate, type IsoMonth} from './dates';
+import {addIsoDays, toIsoDate, type IsoDate, type IsoMonth} from './dates';
 
 /** Both ends are inclusive. */
 export interface DateRange {
@@ -20,5 +20,5 @@ export function getWeekRange(date: IsoDate, weekStart: WeekStart): DateRange {
   const from = toIsoDate(
     startOfWeek(parseISO(date), {weekStartsOn: weekStart === 7 ? 0 : 1}),
   );
-  return {from, to: shiftDate(from, 6)};
+  return {from, to: addIsoDays(from, 6)};
 }

@@ -1,4 +1,4 @@
-import {getIsoMonth, shiftMonth, type IsoDate, type IsoMonth} from './dates';
+import {addIsoMonths, getIsoMonth, type IsoDate, type IsoMonth} from './dates';
 import {
   getMonthRange,
   getWeekRange,
@@ -22,7 +22,7 @@ export function getPresetRanges(
   return {
     thisWeek: getWeekRange(today, weekStart),
     thisMonth: getMonthRange(month),
-    lastMonth: getMonthRange(shiftMonth(month, -1)),
+    lastMonth: getMonthRange(addIsoMonths(month, -1)),
   };
 }
 

@@ -2,7 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
-import {shiftDate, toIsoDate, toWallClockDate, type IsoDate} from './dates';
+import {addIsoDays, toIsoDate, toWallClockDate, type IsoDate} from './dates';
 import type {ReminderSchedule} from './entities';
 import type {Hundredths} from './money';
 import type {TypedAmount} from './movementTypes';
@@ -53,7 +53,7 @@ function listFireTimes(
   const {start, time, stepDays, count} = series;
   const firstIndex = toLocalDateTime(start, time) > now ? 0 : 1;
   return Array.from({length: count}, (_, index) =>
-    toLocalDateTime(shiftDate(start, (firstIndex + index) * stepDays), time),
+    toLocalDateTime(addIsoDays(start, (firstIndex + index) * stepDays), time),
   );
 }
 
@@ -94,7 +94,7 @@ export function planWeeklySummaries(
   return listFireTimes(series, now).map(fireAt => ({
     id: `weekly-${toIsoDate(fireAt)}`,
     fireAt,
-    range: getWeekRange(shiftDate(toIsoDate(fireAt), -7), weekStart),
+    range: getWeekRange(addIsoDays(toIsoDate(fireAt), -7), weekStart),
   }));
 }
 

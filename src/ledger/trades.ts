@@ -43,8 +43,12 @@ export function calculateUnitPrice(
   if (exactPrice.gte(`1e${MAX_INTEGER_DIGITS}`)) {
     return {ok: false, reason: 'numberTooLarge'};
   }
-  for (let places = 2; places <= PRICE_DECIMAL_PLACES; places++) {
-    const unitPrice = exactPrice.toDecimalPlaces(places).toFixed();
+  for (
+    let decimalPlaces = 2;
+    decimalPlaces <= PRICE_DECIMAL_PLACES;
+    decimalPlaces++
+  ) {
+    const unitPrice = exactPrice.toDecimalPlaces(decimalPlaces).toFixed();
     if (getMarketValue(quantity, unitPrice) === total) {
       return {ok: true, value: unitPrice};
     }

@@ -25,8 +25,12 @@ export function saveCategory(
       name,
       icon,
     });
-    const namesake = findCategoryByName(categories, category.kind, name);
-    if (namesake && namesake.id !== id) {
+    const sameNameCategory = findCategoryByName(
+      categories,
+      category.kind,
+      name,
+    );
+    if (sameNameCategory && sameNameCategory.id !== id) {
       throw createFieldError('name', 'duplicateCategoryName');
     }
     await writer.putCategory(category);
@@ -54,7 +58,7 @@ export function setCategoryArchived(
   });
 }
 
-/** Swaps an active category with its neighbour. Does nothing at either end. */
+/** Swaps an active category with the adjacent one. Does nothing at either end. */
 export function moveCategory(
   {repository}: LedgerDependencies,
   {id, offset}: {id: string; offset: -1 | 1},
@@ -63,13 +67,13 @@ export function moveCategory(
     const {categories} = await writer.getCatalog();
     const category = requireRecord(categories.find(record => record.id === id));
     const active = getActiveCategories(categories, category.kind);
-    const neighbour = active[active.indexOf(category) + offset];
-    if (category.archived || neighbour === undefined) {
+    const adjacent = active[active.indexOf(category) + offset];
+    if (category.archived || adjacent === undefined) {
       return;
     }
     const reordered = [...categories];
-    reordered[categories.indexOf(category)] = neighbour;
-    reordered[categories.indexOf(neighbour)] = category;
+    reordered[categories.indexOf(category)] = adjacent;
+    reordered[categories.indexOf(adjacent)] = category;
     // Renumbering, unlike a swap, also works on imported ties in sortOrder.
     for (const [sortOrder, record] of reordered.entries()) {
       if (record.sortOrder !== sortOrder) {

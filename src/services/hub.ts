@@ -1,5 +1,5 @@
 import {differenceInDays} from 'date-fns/differenceInDays';
-import {getIsoMonth, shiftDate, type IsoDate} from '@ledger/dates';
+import {addIsoDays, getIsoMonth, type IsoDate} from '@ledger/dates';
 import type {Movement} from '@ledger/entities';
 import type {Settings} from '@ledger/settings';
 import {countMovements, getCashFlow, type CashFlow} from '@ledger/totals';
@@ -41,7 +41,7 @@ export function loadHubSummary(
       movementCount: countMovements(sums),
       latestMovements: latest.movements,
       repeatedMovements: await reader.listRepeatedMovements(
-        {from: shiftDate(today, 1 - REPEAT_WINDOW_DAYS), to: today},
+        {from: addIsoDays(today, 1 - REPEAT_WINDOW_DAYS), to: today},
         REPEAT_COUNT,
       ),
     };

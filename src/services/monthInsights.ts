@@ -2,7 +2,7 @@ import {
   getCategoryBreakdown,
   type CategoryBreakdown,
 } from '@ledger/categoryBreakdown';
-import {shiftMonth, type IsoMonth} from '@ledger/dates';
+import {addIsoMonths, type IsoMonth} from '@ledger/dates';
 import type {CategoryKind} from '@ledger/entities';
 import {
   clampMonth,
@@ -56,14 +56,14 @@ export function loadMonthInsights(
     const windowEnd = getWindowEnd(month, latestMonth, CASH_FLOW_MONTH_COUNT);
     // Starts one month before the window, for its first month's comparison.
     const windowSums = await reader.sumMovementsByMonth(
-      shiftMonth(windowEnd, -CASH_FLOW_MONTH_COUNT),
+      addIsoMonths(windowEnd, -CASH_FLOW_MONTH_COUNT),
       windowEnd,
     );
     const getSums = (sumMonth: IsoMonth) =>
       windowSums.filter(sum => sum.month === sumMonth);
     const sums = getSums(month);
     const previousSums =
-      month > browsableMonths.first ? getSums(shiftMonth(month, -1)) : null;
+      month > browsableMonths.first ? getSums(addIsoMonths(month, -1)) : null;
 
     return {
       month,

@@ -1,4 +1,4 @@
-import {shiftMonth, type IsoMonth} from '@ledger/dates';
+import {addIsoMonths, type IsoMonth} from '@ledger/dates';
 import type {Position} from '@ledger/holdings';
 import {sumAmounts, type Hundredths} from '@ledger/money';
 import {getBrowsableMonths, listMonthsEndingAt} from '@ledger/monthWindows';
@@ -69,7 +69,7 @@ export function loadZoneTotalHistory(
       return [];
     }
     const {first, last} = getBrowsableMonths(movementDates, currentMonth);
-    const firstMonth = shiftMonth(lastMonth, 1 - HISTORY_MONTH_COUNT);
+    const firstMonth = addIsoMonths(lastMonth, 1 - HISTORY_MONTH_COUNT);
     const allTimeSums = await reader.sumMovements({});
     const recentSums = await reader.sumMovementsByMonth(firstMonth, last);
     const positions = await reader.getPositions();

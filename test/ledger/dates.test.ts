@@ -1,8 +1,8 @@
 import {
+  addIsoDays,
   getLocalDate,
   isTooFarInFuture,
   replaceWallClock,
-  shiftDate,
   toOccurredAt,
   toWallClockDate,
 } from '@ledger/dates';
@@ -49,7 +49,7 @@ it.each([
 );
 
 it('shifts a date by calendar days across daylight saving', () => {
-  expect(shiftDate('2027-10-31', 1)).toBe('2027-11-01');
+  expect(addIsoDays('2027-10-31', 1)).toBe('2027-11-01');
 });
 
 it('ends February of a leap year on the 29th', () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {shiftMonth} from '@ledger/dates';
+import {addIsoMonths} from '@ledger/dates';
 import type {Movement} from '@ledger/entities';
 import {getMonthEndPosition, replayTimeline} from '@ledger/positionTimeline';
 import {getCostBasis} from '@ledger/valuation';
@@ -181,7 +181,7 @@ const tradesArbitrary = fc
     const timeline = drafts
       .map(({monthsBack, isBeforeTurn, offset, ...draft}) => {
         const turn = Date.parse(
-          `${shiftMonth(CURRENT_MONTH, -monthsBack)}-01T00:00:00Z`,
+          `${addIsoMonths(CURRENT_MONTH, -monthsBack)}-01T00:00:00Z`,
         );
         const wallClock = new Date(turn - (isBeforeTurn ? 60_000 : 0))
           .toISOString()

@@ -1,4 +1,4 @@
-import {getIsoMonth, shiftDate, shiftMonth} from '@ledger/dates';
+import {addIsoDays, addIsoMonths, getIsoMonth} from '@ledger/dates';
 import type {MovementFilter} from '@ledger/movementFilter';
 import {getMonthRange, type DateRange} from '@ledger/periods';
 import type {MovementSum} from '@ledger/totals';
@@ -53,14 +53,14 @@ function selectFromTotals(
 
 /** Whole months come from the totals table, and the other days from movements. */
 function selectRange(filter: MovementFilter, {from, to}: DateRange) {
-  const firstWholeMonth = shiftMonth(getIsoMonth(shiftDate(from, -1)), 1);
-  const lastWholeMonth = shiftMonth(getIsoMonth(shiftDate(to, 1)), -1);
+  const firstWholeMonth = addIsoMonths(getIsoMonth(addIsoDays(from, -1)), 1);
+  const lastWholeMonth = addIsoMonths(getIsoMonth(addIsoDays(to, 1)), -1);
   if (firstWholeMonth > lastWholeMonth) {
     return [selectFromMovements(filter)];
   }
   const partialRanges = [
-    {from, to: shiftDate(getMonthRange(firstWholeMonth).from, -1)},
-    {from: shiftDate(getMonthRange(lastWholeMonth).to, 1), to},
+    {from, to: addIsoDays(getMonthRange(firstWholeMonth).from, -1)},
+    {from: addIsoDays(getMonthRange(lastWholeMonth).to, 1), to},
   ].filter(range => range.from <= range.to);
   return [
     selectFromTotals(

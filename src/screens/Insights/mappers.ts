@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Formatter} from '@i18n/formatter';
 import type {CategoryShare} from '@ledger/categoryBreakdown';
-import {shiftMonth, type IsoMonth} from '@ledger/dates';
+import {addIsoMonths, type IsoMonth} from '@ledger/dates';
 import type {Hundredths} from '@ledger/money';
 import {getMonthRange} from '@ledger/periods';
 import type {MonthCashFlow} from '@services/monthInsights';
@@ -24,7 +24,7 @@ export function describeMonthlyChange(
   const key = getChangeKey(change);
   const values = {
     amount: formatAmount(Math.abs(change)),
-    month: formatMonthName(shiftMonth(month, -1)),
+    month: formatMonthName(addIsoMonths(month, -1)),
   };
   return {
     full: t(`insights.change.full.${key}`, values),

@@ -7,14 +7,14 @@ import {IconBadge} from '@components/atoms/IconBadge';
 import {Touchable} from '@components/atoms/Touchable';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
 import {SIZE, SPACING} from '@constants/tokens';
-import {EVERYDAY_TYPES} from '@ledger/movementTypes';
+import {QUICK_ACTION_TYPES} from '@ledger/movementTypes';
 
 export function QuickActions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.actions}>
-      {EVERYDAY_TYPES.map(type => (
+      {QUICK_ACTION_TYPES.map(type => (
         <Touchable
           key={type}
           label={t(`ledger.types.${type}`)}

@@ -5,7 +5,7 @@ import {FitToWidth} from '@components/atoms/FitToWidth';
 import {IconButton} from '@components/atoms/IconButton';
 import {SPACING} from '@constants/tokens';
 import {useFormatter} from '@context/formatter';
-import {shiftMonth, type IsoMonth} from '@ledger/dates';
+import {addIsoMonths, type IsoMonth} from '@ledger/dates';
 import type {MonthRange} from '@ledger/monthWindows';
 
 interface MonthStepperProps {
@@ -20,7 +20,7 @@ export function MonthStepper({month, range, onChange}: MonthStepperProps) {
   const {formatMonthHeading} = useFormatter();
 
   function stepMonth(monthCount: number) {
-    const nextMonth = shiftMonth(month, monthCount);
+    const nextMonth = addIsoMonths(month, monthCount);
     onChange(nextMonth);
     AccessibilityInfo.announceForAccessibility(formatMonthHeading(nextMonth));
   }

@@ -5,7 +5,7 @@ import {Icon} from '@components/atoms/Icon';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
 import {RADIUS, SPACING} from '@constants/tokens';
 import {useTheme} from '@context/theme';
-import {EVERYDAY_TYPES} from '@ledger/movementTypes';
+import {QUICK_ACTION_TYPES} from '@ledger/movementTypes';
 import {IllustrationTag} from './IllustrationTag';
 
 const EXAMPLE_AMOUNT = 15000;
@@ -26,7 +26,7 @@ export function ClassifyIllustration() {
       </View>
       <Icon name="arrow-down" color="onBrandAccent" size={30} />
       <View style={styles.tags}>
-        {EVERYDAY_TYPES.map(type => (
+        {QUICK_ACTION_TYPES.map(type => (
           <IllustrationTag
             key={type}
             icon={MOVEMENT_TYPE_ICONS[type].icon}
