@@ -92,3 +92,10 @@ export function pickMostUsedCategories(
     .map(({category}) => category);
   return categories.filter(category => mostUsed.includes(category));
 }
+
+export function isLastActiveCategory(
+  categories: readonly Category[],
+  {id, kind}: Pick<Category, 'id' | 'kind'>,
+): boolean {
+  return getActiveCategories(categories, kind).every(other => other.id === id);
+}

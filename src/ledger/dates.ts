@@ -42,6 +42,11 @@ export function toWallClockDate(value: OccurredAt | IsoDate): Date {
   return parseISO(value.slice(0, 16));
 }
 
+/** `time` is "HH:mm". One that daylight saving skips moves an hour later. */
+export function toLocalDateTime(date: IsoDate, time: string): Date {
+  return toWallClockDate(`${date}T${time}`);
+}
+
 /** Keeps `current`, offset included, if the picker returned the same reading. */
 export function replaceWallClock(
   current: OccurredAt,

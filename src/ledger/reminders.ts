@@ -2,7 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
-import {addIsoDays, toIsoDate, toWallClockDate, type IsoDate} from './dates';
+import {addIsoDays, toIsoDate, toLocalDateTime, type IsoDate} from './dates';
 import type {ReminderSchedule} from './entities';
 import type {Hundredths} from './money';
 import type {TypedAmount} from './movementTypes';
@@ -38,11 +38,6 @@ export interface PlannedSummary extends PlannedReminder {
 
 export interface WeeklyFigures extends CashFlow {
   savingsAdded: Hundredths;
-}
-
-/** `time` is "HH:mm". One that daylight saving skips moves an hour later. */
-export function toLocalDateTime(date: IsoDate, time: string): Date {
-  return toWallClockDate(`${date}T${time}`);
 }
 
 /** Steps by calendar days, so `time` holds across a change of UTC offset. */

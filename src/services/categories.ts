@@ -2,6 +2,7 @@ import {
   findCategoryByName,
   getActiveCategories,
   getNextSortOrder,
+  isLastActiveCategory,
 } from '@ledger/categories';
 import type {Category} from '@ledger/entities';
 import {createFieldError, LedgerError, requireRecord} from '@ledger/errors';
@@ -35,13 +36,6 @@ export function saveCategory(
     }
     await writer.putCategory(category);
   });
-}
-
-export function isLastActiveCategory(
-  categories: readonly Category[],
-  {id, kind}: Pick<Category, 'id' | 'kind'>,
-): boolean {
-  return getActiveCategories(categories, kind).every(other => other.id === id);
 }
 
 export function setCategoryArchived(

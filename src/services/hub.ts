@@ -1,7 +1,5 @@
-import {differenceInDays} from 'date-fns/differenceInDays';
 import {addIsoDays, getIsoMonth, type IsoDate} from '@ledger/dates';
 import type {Movement} from '@ledger/entities';
-import type {Settings} from '@ledger/settings';
 import {countMovements, getCashFlow, type CashFlow} from '@ledger/totals';
 import {getZoneTotals, type ZoneTotals} from '@ledger/zoneTotals';
 import type {LedgerDependencies} from './dependencies';
@@ -10,8 +8,6 @@ import type {RepeatedMovement} from './repository';
 const LATEST_MOVEMENT_COUNT = 5;
 const REPEAT_WINDOW_DAYS = 90;
 const REPEAT_COUNT = 4;
-const BACKUP_PROMPT_MIN_MOVEMENTS = 20;
-const BACKUP_PROMPT_INTERVAL_DAYS = 30;
 
 export interface HubSummary {
   zoneTotals: ZoneTotals;
@@ -46,20 +42,4 @@ export function loadHubSummary(
       ),
     };
   });
-}
-
-/** A backup or a dismissal silences the prompt for one interval. */
-export function isBackupPromptDue(
-  movementCount: number,
-  {lastBackupAt, backupPromptDismissedAt}: Settings,
-  now: Date,
-): boolean {
-  return (
-    movementCount >= BACKUP_PROMPT_MIN_MOVEMENTS &&
-    [lastBackupAt, backupPromptDismissedAt].every(
-      timestamp =>
-        timestamp === null ||
-        differenceInDays(now, timestamp) >= BACKUP_PROMPT_INTERVAL_DAYS,
-    )
-  );
 }

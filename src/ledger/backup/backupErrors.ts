@@ -1,7 +1,7 @@
 import {getLocalDate, type IsoDate} from '../dates';
 import type {CategoryKind} from '../entities';
 import type {ValidationCode} from '../errors';
-import type {RecordList} from './format';
+import {isJsonObject, type RecordList} from './format';
 
 const MAX_LABEL_LENGTH = 40;
 
@@ -50,10 +50,6 @@ export class BackupError extends Error {
     this.name = 'BackupError';
     this.problem = problem;
   }
-}
-
-export function isJsonObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 /** The text may be what is invalid: too long, or with control characters. */

@@ -8,7 +8,6 @@ import {settingsSchema, type Settings} from '../settings';
 import {
   BackupError,
   createBackupFieldError,
-  isJsonObject,
   locateRecord,
   type RecordLocation,
 } from './backupErrors';
@@ -17,6 +16,7 @@ import {documentSchema, goalRecordSchema} from './backupSchemas';
 import {
   BACKUP_APP_NAME,
   BACKUP_SCHEMA_VERSION,
+  isJsonObject,
   omitNullFields,
   type Backup,
   type RecordList,

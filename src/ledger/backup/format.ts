@@ -29,3 +29,7 @@ export function omitNullFields<Fields extends object>(
   }
   return fields;
 }
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}

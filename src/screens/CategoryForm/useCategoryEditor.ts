@@ -3,13 +3,10 @@ import {useDialog} from '@components/organisms/DialogProvider';
 import {useCatalog} from '@context/catalog';
 import {useLedgerForm} from '@hooks/useLedgerForm';
 import {useRecordId} from '@hooks/useRecordId';
+import {isLastActiveCategory} from '@ledger/categories';
 import {categorySchema} from '@ledger/recordSchemas';
 import type {RootStackParamList} from '@navigation/routes';
-import {
-  isLastActiveCategory,
-  saveCategory,
-  setCategoryArchived,
-} from '@services/categories';
+import {saveCategory, setCategoryArchived} from '@services/categories';
 
 const FORM_SCHEMA = categorySchema.pick({name: true, icon: true});
 const DEFAULT_ICON = 'shape';

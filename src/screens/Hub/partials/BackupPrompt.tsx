@@ -8,7 +8,7 @@ import {useDependencies} from '@context/dependencies';
 import {useSettings} from '@context/settings';
 import {useBackupExport} from '@hooks/useBackupExport';
 import {useLedgerAction} from '@hooks/useLedgerAction';
-import {isBackupPromptDue} from '@services/hub';
+import {isBackupPromptDue} from '@ledger/backup/backupPrompt';
 import {updateSettings} from '@services/settings';
 
 export function BackupPrompt({movementCount}: {movementCount: number}) {

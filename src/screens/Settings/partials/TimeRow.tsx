@@ -2,8 +2,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {DateTimeSelector} from '@components/organisms/DateTimeSelector';
 import {useFormatter} from '@context/formatter';
 import {useToday} from '@context/today';
-import {getLocalTime, toOccurredAt} from '@ledger/dates';
-import {toLocalDateTime} from '@ledger/reminders';
+import {getLocalTime, toLocalDateTime, toOccurredAt} from '@ledger/dates';
 
 interface TimeRowProps {
   title: string;
