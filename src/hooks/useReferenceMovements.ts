@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {Reference} from '@ledger/movementTypes';
-import {loadMovementPage} from '@services/movements';
+import {loadMovementPage} from '@services/movementLoaders';
 import {usePagedQuery} from './usePagedQuery';
 
 /** The paged movements of one goal, asset or direction, newest first. */

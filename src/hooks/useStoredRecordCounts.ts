@@ -1,6 +1,6 @@
 import {useCatalog} from '@context/catalog';
 import {countRecords, type RecordCounts} from '@ledger/backup/recordCounts';
-import {loadMovementCount} from '@services/recordCounts';
+import {loadMovementCount} from '@services/movementLoaders';
 import {useLedgerQuery} from './useLedgerQuery';
 
 /** A failed count is null rather than an error: it must not block a restore. */

@@ -9,7 +9,7 @@ import {
   type CashFlow,
 } from '@ledger/totals';
 import type {LedgerDependencies} from './dependencies';
-import {loadMovementPage} from './movements';
+import {loadMovementPage} from './movementLoaders';
 import type {MovementCursor, MovementPage} from './repository';
 
 export interface HistoryPage extends MovementPage {

@@ -1,12 +1,8 @@
 import {isTooFarInFuture} from '@ledger/dates';
-import {Decimal, type DecimalString} from '@ledger/decimal';
 import type {Movement} from '@ledger/entities';
 import {createFieldError, requireRecord} from '@ledger/errors';
 import {parseRecord} from '@ledger/fieldSchemas';
-import {getSellableQuantity, type Position} from '@ledger/holdings';
-import type {MovementFilter} from '@ledger/movementFilter';
 import {createReferenceCheck, movementSchema} from '@ledger/movementSchema';
-import type {MovementSum} from '@ledger/totals';
 import type {LedgerDependencies} from './dependencies';
 import {
   assertLedgerTotals,
@@ -14,9 +10,7 @@ import {
   type MovementChange,
   type WriteOptions,
 } from './movementInvariants';
-import type {LedgerWriter, MovementCursor, MovementPage} from './repository';
-
-const MOVEMENTS_PER_PAGE = 50;
+import type {LedgerWriter} from './repository';
 
 /**
  * A form creates the id when it opens, so saving twice writes one movement.
@@ -89,46 +83,4 @@ export function deleteMovement(
     await enforceReferenceInvariants(writer, change);
     await assertLedgerTotals(writer, [change], options);
   });
-}
-
-export function loadMovementPage(
-  {repository}: LedgerDependencies,
-  filter: MovementFilter,
-  cursor: MovementCursor | null,
-): Promise<MovementPage> {
-  return repository.read(reader =>
-    reader.listMovements(filter, {limit: MOVEMENTS_PER_PAGE, cursor}),
-  );
-}
-
-export interface EntryContext {
-  /** The movement to edit, or null for a new one. */
-  storedMovement: Movement | null;
-  /** All-time sums: the balance, each reference's total and its use count. */
-  sums: MovementSum[];
-  positions: Map<string, Position>;
-}
-
-export function loadEntryContext(
-  {repository}: LedgerDependencies,
-  movementId?: string,
-): Promise<EntryContext> {
-  return repository.read(async reader => ({
-    storedMovement: movementId
-      ? requireRecord(await reader.getMovement(movementId))
-      : null,
-    sums: await reader.sumMovements({}),
-    positions: await reader.getPositions(),
-  }));
-}
-
-/** Returns the most that `sale`, new or stored, can sell at its date. */
-export async function loadSellableQuantity(
-  {repository}: LedgerDependencies,
-  sale: {id: string; assetId: string; occurredAt: string},
-): Promise<DecimalString> {
-  const trades = await repository.read(reader =>
-    reader.listTrades(sale.assetId),
-  );
-  return Decimal.max(getSellableQuantity(trades, sale), 0).toFixed();
 }

@@ -1,9 +1,6 @@
 import type {LedgerSnapshot, Movement} from '@ledger/entities';
-import {
-  deleteMovement,
-  loadSellableQuantity,
-  saveMovement,
-} from '@services/movements';
+import {loadSellableQuantity} from '@services/movementLoaders';
+import {deleteMovement, saveMovement} from '@services/movements';
 import {
   buildAsset,
   buildDirection,

@@ -3,7 +3,7 @@ import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {useInitialQuery} from '@hooks/useInitialQuery';
 import {countMovements, getBalanceChange} from '@ledger/totals';
-import {loadEntryContext} from '@services/movements';
+import {loadEntryContext} from '@services/movementLoaders';
 import {CorrectionForm} from './partials/CorrectionForm';
 
 export function BalanceCorrectionScreen() {

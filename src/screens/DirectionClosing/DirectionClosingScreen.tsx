@@ -4,7 +4,7 @@ import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {useCatalog} from '@context/catalog';
 import {useInitialQuery} from '@hooks/useInitialQuery';
 import type {RootScreenProps} from '@navigation/routes';
-import {loadEntryContext} from '@services/movements';
+import {loadEntryContext} from '@services/movementLoaders';
 import {ClosingForm} from './partials/ClosingForm';
 
 export function DirectionClosingScreen({

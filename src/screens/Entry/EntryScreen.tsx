@@ -2,7 +2,7 @@ import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {useInitialQuery} from '@hooks/useInitialQuery';
 import type {RootScreenProps} from '@navigation/routes';
-import {loadEntryContext} from '@services/movements';
+import {loadEntryContext} from '@services/movementLoaders';
 import {EntryForm} from './partials/EntryForm';
 
 export function EntryScreen({route: {params}}: RootScreenProps<'Entry'>) {

@@ -10,11 +10,8 @@ import {toOccurredAt} from '@ledger/dates';
 import {getBalanceEffect, type MovementType} from '@ledger/movementTypes';
 import {getBalanceChange} from '@ledger/totals';
 import type {RootStackParamList} from '@navigation/routes';
-import {
-  deleteMovement,
-  saveMovement,
-  type EntryContext,
-} from '@services/movements';
+import type {EntryContext} from '@services/movementLoaders';
+import {deleteMovement, saveMovement} from '@services/movements';
 import {createEntrySchema, readFigures} from './entrySchema';
 import {
   chooseReferenceId,

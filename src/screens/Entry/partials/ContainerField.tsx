@@ -12,7 +12,7 @@ import {useFormatter} from '@context/formatter';
 import type {Catalog} from '@ledger/entities';
 import {EMPTY_POSITION} from '@ledger/holdings';
 import {getReferenceTotal} from '@ledger/totals';
-import type {EntryContext} from '@services/movements';
+import type {EntryContext} from '@services/movementLoaders';
 
 const FORM_ROUTES = {
   goal: 'GoalForm',

@@ -10,7 +10,7 @@ import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {isTradeType, MOVEMENT_RULES} from '@ledger/movementTypes';
 import type {RootStackParamList} from '@navigation/routes';
-import type {EntryContext} from '@services/movements';
+import type {EntryContext} from '@services/movementLoaders';
 import {getSegmentType, getTypeGroup} from '../typeGroups';
 import {useEntryForm} from '../useEntryForm';
 import {AmountField} from './AmountField';

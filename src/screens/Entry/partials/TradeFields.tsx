@@ -8,7 +8,7 @@ import {SPACING} from '@constants/tokens';
 import {useDependencies} from '@context/dependencies';
 import {useFormatter} from '@context/formatter';
 import {acceptsFee} from '@ledger/movementTypes';
-import {loadSellableQuantity} from '@services/movements';
+import {loadSellableQuantity} from '@services/movementLoaders';
 import type {EntryFormState} from '../useEntryForm';
 
 export function TradeFields({entry}: {entry: EntryFormState}) {
