@@ -3,13 +3,12 @@ import {serializeBackup, serializeMovements} from '@ledger/backup/backupWriter';
 import {MAX_BACKUP_BYTE_COUNT} from '@ledger/backup/format';
 import {toIsoDate} from '@ledger/dates';
 import type {ServiceDependencies} from './dependencies';
-import {yieldToEventLoop} from './progress';
+import {readMovementsInBatches} from './movementBatches';
 import {
   readSettings,
   updateSettings,
   type SettingsDependencies,
 } from './settings';
-import {readMovementsInBatches} from './snapshot';
 import {discardTemporaryFiles, FileTooLargeError} from './textFiles';
 
 /** Rejects with `FileTooLargeError` if an import would refuse the result. */
@@ -21,7 +20,6 @@ export async function createBackupText(
     const movementBatches: string[] = [];
     await readMovementsInBatches(reader, movements => {
       movementBatches.push(serializeMovements(movements));
-      return yieldToEventLoop();
     });
     return {
       exportedAt,

@@ -8,9 +8,9 @@ import {MAX_BACKUP_BYTE_COUNT, type Backup} from '@ledger/backup/format';
 import type {Movement} from '@ledger/entities';
 import {replaceAllData} from './dataReplacement';
 import type {ServiceDependencies} from './dependencies';
+import {MOVEMENTS_PER_BATCH} from './movementBatches';
 import {createBatchCallback, type ProgressCallback} from './progress';
 import {loadSettings} from './settings';
-import {MOVEMENTS_PER_BATCH} from './snapshot';
 import {FileTooLargeError, pickTextFile, type TextFile} from './textFiles';
 
 /** Resolves to null if the person cancels. Rejects with `BackupError` only. */

@@ -2,7 +2,7 @@ import {formatCsvHeader, formatCsvRows} from '@ledger/csv/exportFormat';
 import {toIsoDate} from '@ledger/dates';
 import type {MovementFilter} from '@ledger/movementFilter';
 import type {ServiceDependencies} from './dependencies';
-import {forEachMovementPage} from './movementPages';
+import {readMatchesInBatches} from './movementBatches';
 import {discardTemporaryFiles} from './textFiles';
 
 export interface CsvExportRequest {
@@ -18,7 +18,7 @@ export function createCsvText(
   return repository.read(async reader => {
     const context = {catalog: await reader.getCatalog(), currency};
     const pageTexts: string[] = [];
-    await forEachMovementPage(reader, filter, movements => {
+    await readMatchesInBatches(reader, filter, movements => {
       pageTexts.unshift(formatCsvRows([...movements].reverse(), context));
     });
     const rowsText = pageTexts.join('');

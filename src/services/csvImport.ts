@@ -7,18 +7,17 @@ import {categorySchema} from '@ledger/recordSchemas';
 import {getBalanceChange} from '@ledger/totals';
 import type {LedgerDependencies} from './dependencies';
 import {
+  insertMovementsInBatches,
+  readMovementsInBatches,
+} from './movementBatches';
+import {
   assertBalanceConfirmed,
   assertLedgerTotals,
   enforceReferenceInvariants,
   type WriteOptions,
 } from './movementInvariants';
-import {
-  createBatchCallback,
-  yieldToEventLoop,
-  type ProgressCallback,
-} from './progress';
+import {createBatchCallback, type ProgressCallback} from './progress';
 import type {LedgerReader, LedgerWriter} from './repository';
-import {insertMovementsInBatches, readMovementsInBatches} from './snapshot';
 
 const DELETIONS_PER_BATCH = 2000;
 
@@ -62,7 +61,6 @@ async function readCurrentVersions(
   const currentVersions: Movement[] = [];
   await readMovementsInBatches(reader, batch => {
     currentVersions.push(...batch.filter(({id}) => ids.has(id)));
-    return yieldToEventLoop();
   });
   return currentVersions;
 }

@@ -35,7 +35,7 @@ import type {CsvTable} from '@ledger/csv/table';
 import {isZoneType} from '@ledger/movementTypes';
 import {createPassRunner, type RunPass} from './csvPasses';
 import type {LedgerDependencies} from './dependencies';
-import {forEachMovementPage} from './movementPages';
+import {readMatchesInBatches} from './movementBatches';
 import type {ProgressCallback} from './progress';
 
 /** What the person has chosen in the preview. */
@@ -98,7 +98,7 @@ async function loadRecordedIndex(
   });
   if (range !== null) {
     await repository.read(reader =>
-      forEachMovementPage(reader, {range}, movements =>
+      readMatchesInBatches(reader, {range}, movements =>
         movements
           .filter(({type}) => !isZoneType(type))
           .forEach(index.addMovement),

@@ -1,7 +1,7 @@
 import type {LedgerSnapshot, Movement} from '@ledger/entities';
 import type {MovementFilter} from '@ledger/movementFilter';
 import type {Repository} from '@services/repository';
-import {readSnapshot, writeSnapshot} from '@services/snapshot';
+import {writeSnapshot} from '@services/snapshot';
 import {createMemoryRepository} from '../fakes/memoryRepository';
 import {
   buildAsset,
@@ -12,6 +12,7 @@ import {
   buildMovement,
   buildTrade,
 } from '../support/builders';
+import {readSnapshot} from '../support/snapshot';
 import {openSqliteRepository} from '../support/sqlite';
 
 const MARCH = {from: '2027-03-01', to: '2027-03-31'};

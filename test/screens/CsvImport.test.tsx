@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {readSnapshot} from '@services/snapshot';
 import {createPickedFile} from '../fakes/fakeFileAccess';
 import {buildMovement} from '../support/builders';
 import {readCsvFixture} from '../support/csv';
 import {renderApp} from '../support/renderApp';
+import {readSnapshot} from '../support/snapshot';
 import type {TestDependencies, TestOptions} from '../support/testDependencies';
 import {
   chooseOption,

@@ -1,9 +1,9 @@
 import type {LedgerSnapshot} from '@ledger/entities';
 import {applyCsvImport, undoCsvImport} from '@services/csvImport';
 import {deleteMovement, saveMovement} from '@services/movements';
-import {readSnapshot} from '@services/snapshot';
 import {buildGoal, buildMovement} from '../support/builders';
 import {planCsv, readCsvFixture} from '../support/csv';
+import {readSnapshot} from '../support/snapshot';
 import {openSqliteRepository} from '../support/sqlite';
 import {createTestDependencies} from '../support/testDependencies';
 

@@ -12,7 +12,6 @@ import {getReference, MOVEMENT_RULES} from '@ledger/movementTypes';
 import {createCsvText} from '@services/csvExport';
 import {parseCsvTable} from '@services/csvFile';
 import {applyCsvImport} from '@services/csvImport';
-import {readSnapshot} from '@services/snapshot';
 import {
   buildCategories,
   buildGoal,
@@ -20,6 +19,7 @@ import {
   buildMovement,
 } from '../support/builders';
 import {describeRemarks, planCsv, previewCsv} from '../support/csv';
+import {readSnapshot} from '../support/snapshot';
 import {createTestDependencies} from '../support/testDependencies';
 
 const RUN_OPTIONS = {seed: 6, numRuns: 100};

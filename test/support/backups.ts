@@ -2,7 +2,6 @@ import type {LedgerSnapshot} from '@ledger/entities';
 import {createBackupText} from '@services/backupExport';
 import type {ServiceDependencies} from '@services/dependencies';
 import {readSettings} from '@services/settings';
-import {readSnapshot} from '@services/snapshot';
 import {
   buildAsset,
   buildDirection,
@@ -11,6 +10,7 @@ import {
   buildMovement,
   buildTrade,
 } from './builders';
+import {readSnapshot} from './snapshot';
 import {createTestDependencies, type TestOptions} from './testDependencies';
 
 export const EXPORTED_AT = '2027-03-12T08:30:00.000Z';

@@ -1,6 +1,6 @@
 import {getViolation, type Violation} from '@ledger/errors';
 import {loadHubSummary} from '@services/hub';
-import {readSnapshot} from '@services/snapshot';
+import {readSnapshot} from './snapshot';
 import type {TestDependencies} from './testDependencies';
 
 /** Returns the rule that rejected `write`, or null if it succeeded. */
@@ -20,7 +20,7 @@ export async function getRejection(
 }
 
 export function loadLedger({repository}: TestDependencies) {
-  return repository.read(reader => readSnapshot(reader));
+  return repository.read(readSnapshot);
 }
 
 export async function loadZoneTotals(dependencies: TestDependencies) {
