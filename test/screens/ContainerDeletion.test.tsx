@@ -1,13 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {buildMovement} from '../support/builders';
 import {loadLedger, loadZoneTotals} from '../support/ledgerAssertions';
-import {openTab, pressButton, typeText} from '../support/userActions';
+import {failNextWrite} from '../support/testDependencies';
 import {
   chooseMenuAction,
-  failNextWrite,
-  renderDirectionDetail,
-  renderGoalDetail,
-} from '../support/zones';
+  openTab,
+  pressButton,
+  typeText,
+} from '../support/userActions';
+import {renderDirectionDetail, renderGoalDetail} from '../support/zones';
 
 it('deletes a goal without movements after one confirmation', async () => {
   await renderGoalDetail();

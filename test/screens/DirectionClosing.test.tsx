@@ -6,14 +6,17 @@ import {
 } from '../support/builders';
 import {loadLedger, loadZoneTotals} from '../support/ledgerAssertions';
 import {renderApp} from '../support/renderApp';
-import type {TestDependencies} from '../support/testDependencies';
+import {
+  failNextWrite,
+  type TestDependencies,
+} from '../support/testDependencies';
 import {
   chooseOption,
   openTab,
   pressButton,
   typeText,
 } from '../support/userActions';
-import {failNextWrite, renderDirectionDetail} from '../support/zones';
+import {renderDirectionDetail} from '../support/zones';
 
 /** The direction holds 1,200.00, and the balance is 800.00. */
 async function renderClosingForm(received: string) {

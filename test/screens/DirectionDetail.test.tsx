@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildMovement} from '../support/builders';
-import {pressButton, typeText} from '../support/userActions';
-import {chooseMenuAction, renderDirectionDetail} from '../support/zones';
+import {chooseMenuAction, pressButton, typeText} from '../support/userActions';
+import {renderDirectionDetail} from '../support/zones';
 
 async function submitMovement(buttonName: string, amount: string) {
   await pressButton(buttonName);

@@ -2,17 +2,15 @@ import {screen} from '@testing-library/react-native';
 import {buildDirection} from '../support/builders';
 import {loadLedger} from '../support/ledgerAssertions';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {
+  chooseMenuAction,
   chooseOption,
   openTab,
   pressButton,
   typeText,
 } from '../support/userActions';
-import {
-  chooseMenuAction,
-  failNextWrite,
-  renderDirectionDetail,
-} from '../support/zones';
+import {renderDirectionDetail} from '../support/zones';
 
 async function renderNewDirectionForm() {
   const dependencies = await renderApp();

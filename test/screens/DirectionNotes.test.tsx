@@ -1,13 +1,17 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {loadLedger} from '../support/ledgerAssertions';
-import type {TestDependencies} from '../support/testDependencies';
-import {flushUpdates, pressButton, typeText} from '../support/userActions';
+import {
+  failNextWrite,
+  type TestDependencies,
+} from '../support/testDependencies';
 import {
   chooseMenuAction,
-  failNextWrite,
-  renderDirectionDetail,
-} from '../support/zones';
+  flushUpdates,
+  pressButton,
+  typeText,
+} from '../support/userActions';
+import {renderDirectionDetail} from '../support/zones';
 
 async function renderEditedNotes(text: string) {
   jest.mocked(AppState.addEventListener).mockClear();

@@ -1,12 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildMovement} from '../support/builders';
 import {loadLedger} from '../support/ledgerAssertions';
-import {pressButton, typeText} from '../support/userActions';
-import {
-  chooseMenuAction,
-  failNextWrite,
-  renderGoalDetail,
-} from '../support/zones';
+import {failNextWrite} from '../support/testDependencies';
+import {chooseMenuAction, pressButton, typeText} from '../support/userActions';
+import {renderGoalDetail} from '../support/zones';
 
 async function submitTransfer(buttonName: string, amount: string) {
   await pressButton(buttonName);

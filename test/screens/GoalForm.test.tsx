@@ -4,18 +4,16 @@ import {buildGoal, buildMovement} from '../support/builders';
 import {loadLedger} from '../support/ledgerAssertions';
 import {DE_DE} from '../support/locales';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {
+  chooseMenuAction,
   chooseOption,
   openTab,
   pickDate,
   pressButton,
   typeText,
 } from '../support/userActions';
-import {
-  chooseMenuAction,
-  failNextWrite,
-  renderGoalDetail,
-} from '../support/zones';
+import {renderGoalDetail} from '../support/zones';
 
 async function renderNewGoalForm(goals: Goal[] = []) {
   const dependencies = await renderApp({ledger: {goals}});

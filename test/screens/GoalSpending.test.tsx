@@ -3,13 +3,14 @@ import type {Goal} from '@ledger/entities';
 import {buildCategories, buildGoal, buildMovement} from '../support/builders';
 import {loadLedger, loadZoneTotals} from '../support/ledgerAssertions';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {
   chooseOption,
   openTab,
   pressButton,
   typeText,
 } from '../support/userActions';
-import {failNextWrite, renderGoalDetail} from '../support/zones';
+import {renderGoalDetail} from '../support/zones';
 
 /** The goal holds 300.00, and the balance is 1,700.00. */
 async function renderSpendingForm(fields: Partial<Goal> = {}) {

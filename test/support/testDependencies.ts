@@ -70,3 +70,7 @@ export async function createTestDependencies({
 export type TestDependencies = Awaited<
   ReturnType<typeof createTestDependencies>
 >;
+
+export function failNextWrite({repository}: TestDependencies): void {
+  jest.spyOn(repository, 'write').mockRejectedValueOnce(new Error('disk full'));
+}

@@ -40,3 +40,8 @@ export async function pickDate(name: Name, localTime: string): Promise<void> {
   fireEvent.changeText(screen.getByTestId('date-picker'), localTime);
   await pressButton('Done');
 }
+
+export async function chooseMenuAction(name: string): Promise<void> {
+  await pressButton('More actions');
+  await pressButton(name);
+}

@@ -37,12 +37,3 @@ export async function renderDirectionDetail(
   await pressButton(/^Index fund/);
   return dependencies;
 }
-
-export async function chooseMenuAction(name: string): Promise<void> {
-  await pressButton('More actions');
-  await pressButton(name);
-}
-
-export function failNextWrite({repository}: TestDependencies): void {
-  jest.spyOn(repository, 'write').mockRejectedValueOnce(new Error('disk full'));
-}
