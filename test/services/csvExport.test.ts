@@ -91,6 +91,35 @@ it.each([
   expect(rows?.[0]).toContain(`,${cell},`);
 });
 
+it.each([
+  '0012',
+  '4111111111111111111',
+  '3/4',
+  '1E5',
+  '50%',
+  '(5)',
+  '5 pm',
+  'March 2027',
+  'true',
+])('escapes the note %j, which a spreadsheet would convert', async note => {
+  const rows = await exportRows({
+    movements: [buildMovement('expense', 1_00, {note})],
+  });
+
+  expect(rows?.[0]).toContain(`,'${note},`);
+});
+
+it.each(['2 coffees', 'March', 'Rent March 2027', "'til 5"])(
+  'leaves the note %j unescaped',
+  async note => {
+    const rows = await exportRows({
+      movements: [buildMovement('expense', 1_00, {note})],
+    });
+
+    expect(rows?.[0]).toContain(`,${note},`);
+  },
+);
+
 it('escapes a name that starts like a formula', async () => {
   const rows = await exportRows({
     goals: [buildGoal({name: '=SUM(A1)'})],

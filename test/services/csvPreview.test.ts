@@ -109,6 +109,16 @@ describe('values', () => {
     ]);
   });
 
+  it.each([
+    ["'0012", '0012'],
+    ["''0012", "'0012"],
+    ["'til 5", "'til 5"],
+  ])('reads the cell %j as the note %j', async (cell, note) => {
+    const plan = await planCsv(createFile(`2027-03-01,-1,,${cell}`));
+
+    expect(plan.movements[0]?.note).toBe(note);
+  });
+
   it('takes the time from its own column', async () => {
     const plan = await planCsv('Date,Time,Amount\n2027-03-01,7:45 PM,-1');
 

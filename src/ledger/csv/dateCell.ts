@@ -43,7 +43,7 @@ const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SECONDS_PER_DAY = 86_400;
 
 /** Returns 1 to 12 for a name or its abbreviation, and 0 for any other word. */
-function findMonthNumber(word: string): number {
+export function findMonthNumber(word: string): number {
   const isNamed = (names: string[]) =>
     names.some(name => name.startsWith(word));
   return word.length < 3 ? 0 : MONTH_NAMES.findIndex(isNamed) + 1;

@@ -8,7 +8,7 @@ import {
 } from './columns';
 import {toCurrencyLabel} from './currencyLabels';
 import {parseDateCell, type DateCell} from './dateCell';
-import {unescapeFormula} from './formulaEscape';
+import {unescapeText} from './textEscape';
 import {
   createMarkerReader,
   isSkipMarker,
@@ -49,7 +49,7 @@ export interface SkippedEntry {
 }
 
 function readText(cell: string): string {
-  return unescapeFormula(cell).trim();
+  return unescapeText(cell).trim();
 }
 
 function readDate(dateText: string, timeText: string, zoneText: string) {

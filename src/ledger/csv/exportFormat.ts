@@ -9,7 +9,7 @@ import {
   REFERENCE_FIELDS,
   type ReferenceKind,
 } from '../movementTypes';
-import {escapeFormula} from './formulaEscape';
+import {escapeText} from './textEscape';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -25,7 +25,7 @@ type CellFormatter = (movement: Movement, context: ExportContext) => string;
 function createNameFormatter(kind: ReferenceKind): CellFormatter {
   return (movement, {catalog}) => {
     const id = movement[REFERENCE_FIELDS[kind]];
-    return id ? escapeFormula(getReferenceName(catalog, {kind, id})) : '';
+    return id ? escapeText(getReferenceName(catalog, {kind, id})) : '';
   };
 }
 
@@ -48,7 +48,7 @@ const COLUMNS: Record<string, CellFormatter> = {
   Quantity: ({quantity}) => quantity ?? '',
   'Unit price': ({unitPrice}) => unitPrice ?? '',
   Fee: ({fee}) => (fee ? toMajorUnits(fee) : ''),
-  Note: ({note}) => escapeFormula(note ?? ''),
+  Note: ({note}) => escapeText(note ?? ''),
   'Opening amount': ({type, amount}) =>
     isOpeningType(type) ? toMajorUnits(amount) : '',
   'Time zone': ({occurredAt}) => formatTimeZone(occurredAt),
