@@ -13,3 +13,7 @@ export type Decimal = DecimalBase;
 export const QUANTITY_DECIMAL_PLACES = 8;
 export const PRICE_DECIMAL_PLACES = 12;
 export const MAX_INTEGER_DIGITS = 15;
+
+export function hasTooManyIntegerDigits(value: Decimal): boolean {
+  return value.gte(`1e${MAX_INTEGER_DIGITS}`);
+}

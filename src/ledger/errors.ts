@@ -85,3 +85,10 @@ export function requireRecord<T>(record: T | null | undefined): T {
   }
   return record;
 }
+
+export function requireRecordById<T extends {id: string}>(
+  records: readonly T[],
+  id: string,
+): T {
+  return requireRecord(records.find(record => record.id === id));
+}

@@ -23,6 +23,8 @@ export function withReason(reason: ValidationCode) {
   return {error: reason};
 }
 
+export const INVALID_VALUE = withReason('invalidValue');
+
 /** With the `u` flag, a surrogate pair is one code point and does not match. */
 const UNPAIRED_SURROGATE = /[\ud800-\udfff]/u;
 
@@ -33,7 +35,7 @@ function isStorableText(text: string): boolean {
 
 function createTextSchema(maxLength: number, tooLongReason: ValidationCode) {
   return z
-    .string(withReason('invalidValue'))
+    .string(INVALID_VALUE)
     .trim()
     .refine(
       // Counting code points is slow, and there are at most `length` of them.
@@ -46,23 +48,23 @@ function createTextSchema(maxLength: number, tooLongReason: ValidationCode) {
 function createDecimalSchema(decimalPlaces: number) {
   const pattern = `^\\d{1,${MAX_INTEGER_DIGITS}}(\\.\\d{1,${decimalPlaces}})?$`;
   return z
-    .string(withReason('invalidValue'))
-    .regex(new RegExp(pattern), withReason('invalidValue'))
+    .string(INVALID_VALUE)
+    .regex(new RegExp(pattern), INVALID_VALUE)
     .regex(/[1-9]/, withReason('zeroNumber'))
     .transform(text => new Decimal(text).toFixed());
 }
 
 export const idSchema = z
   .string(withReason('required'))
-  .regex(/^[!-~]{1,64}$/, withReason('invalidValue'));
+  .regex(/^[!-~]{1,64}$/, INVALID_VALUE);
 
 export const amountSchema = z
-  .int(withReason('invalidValue'))
+  .int(INVALID_VALUE)
   .min(MIN_AMOUNT, withReason('zeroNumber'))
   .max(MAX_AMOUNT, withReason('amountTooLarge'));
 
 export const feeSchema = z
-  .int(withReason('invalidValue'))
+  .int(INVALID_VALUE)
   .min(0, withReason('negativeNumber'))
   .max(MAX_AMOUNT, withReason('amountTooLarge'));
 
@@ -98,7 +100,7 @@ export const longTextSchema = createTextSchema(
 );
 
 export const symbolSchema = z
-  .string(withReason('invalidValue'))
+  .string(INVALID_VALUE)
   .trim()
   .toUpperCase()
   .min(TEXT_LIMITS.symbolMinimum, withReason('symbolLength'))

@@ -26,6 +26,12 @@ export const EMPTY_POSITION: Position = {
   lastTradeInstant: null,
 };
 
+export function isPositionEmpty({
+  quantity,
+}: Pick<Position, 'quantity'>): boolean {
+  return quantity === '0';
+}
+
 export function getQuantityEffect({id, type, quantity}: Trade): Decimal {
   if (quantity === null) {
     throw new TypeError(`Movement ${id} of type ${type} has no quantity`);

@@ -6,11 +6,11 @@ import {
   amountSchema,
   feeSchema,
   idSchema,
+  INVALID_VALUE,
   priceSchema,
   quantitySchema,
   shortTextSchema,
   timestampSchema,
-  withReason,
 } from './fieldSchemas';
 import {
   acceptsFee,
@@ -62,7 +62,7 @@ function findTradeIssue(movement: Movement): FieldIssue | null {
 const movementFieldsSchema = z.object(
   {
     id: idSchema,
-    type: z.enum(MOVEMENT_TYPES, withReason('invalidValue')),
+    type: z.enum(MOVEMENT_TYPES, INVALID_VALUE),
     amount: amountSchema,
     occurredAt: timestampSchema,
     note: allowAbsent(shortTextSchema).transform(note => note || null),
@@ -76,7 +76,7 @@ const movementFieldsSchema = z.object(
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   },
-  withReason('invalidValue'),
+  INVALID_VALUE,
 );
 
 /**

@@ -1,6 +1,6 @@
 import type {DecimalString} from './decimal';
 import type {CryptoAsset} from './entities';
-import type {Position} from './holdings';
+import {isPositionEmpty, type Position} from './holdings';
 import {sumAmounts, type Hundredths} from './money';
 import {countMovements, type MovementSum} from './totals';
 import {
@@ -47,7 +47,7 @@ function getHoldingStatus(
   position: Position,
   tradeCount: number,
 ): HoldingStatus {
-  if (position.quantity !== '0') {
+  if (!isPositionEmpty(position)) {
     return 'held';
   }
   return tradeCount > 0 ? 'soldOut' : 'untraded';

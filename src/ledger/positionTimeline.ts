@@ -4,6 +4,7 @@ import {
   applyTrade,
   EMPTY_POSITION,
   getQuantityEffect,
+  isPositionEmpty,
   sortTimeline,
   type Trade,
 } from './holdings';
@@ -48,7 +49,7 @@ export function rewindTimeline(
   const steps: PositionTimeline['steps'] = [];
   let position = current;
   for (const trade of sortTimeline(latestTradesInEntryOrder).reverse()) {
-    if (position.quantity === '0') {
+    if (isPositionEmpty(position)) {
       return null;
     }
     steps.push({month: getTradeMonth(trade), position});

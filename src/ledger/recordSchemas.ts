@@ -5,6 +5,7 @@ import {
   amountSchema,
   categoryNameSchema,
   idSchema,
+  INVALID_VALUE,
   isoDateSchema,
   longTextSchema,
   nameSchema,
@@ -12,10 +13,7 @@ import {
   shortTextSchema,
   symbolSchema,
   timestampSchema,
-  withReason,
 } from './fieldSchemas';
-
-const INVALID_VALUE = withReason('invalidValue');
 
 export const categorySchema = z.object(
   {

@@ -1,10 +1,8 @@
 import {z} from 'zod';
-import {allowAbsent, timestampSchema, withReason} from './fieldSchemas';
+import {allowAbsent, INVALID_VALUE, timestampSchema} from './fieldSchemas';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
-
-const INVALID_VALUE = withReason('invalidValue');
 
 const timeOfDaySchema = z
   .string(INVALID_VALUE)

@@ -31,6 +31,10 @@ export function getBalanceChange(sums: readonly TypedAmount[]): Hundredths {
   return sumAmounts(sums.map(getBalanceEffect));
 }
 
+export function sumReferenceEffects(sums: readonly TypedAmount[]): Hundredths {
+  return sumAmounts(sums.map(getReferenceEffect));
+}
+
 export function countMovements(sums: readonly MovementSum[]): number {
   return sums.reduce((count, sum) => count + sum.movementCount, 0);
 }
@@ -40,8 +44,8 @@ export function getReferenceTotal(
   sums: readonly MovementSum[],
   referenceId: string,
 ): Hundredths {
-  return sumAmounts(
-    sums.filter(sum => sum.referenceId === referenceId).map(getReferenceEffect),
+  return sumReferenceEffects(
+    sums.filter(sum => sum.referenceId === referenceId),
   );
 }
 
@@ -50,10 +54,8 @@ export function getZoneTotal(
   sums: readonly TypedAmount[],
   zone: 'savings' | 'investments',
 ): Hundredths {
-  return sumAmounts(
-    sums
-      .filter(sum => MOVEMENT_RULES[sum.type].zone === zone)
-      .map(getReferenceEffect),
+  return sumReferenceEffects(
+    sums.filter(sum => MOVEMENT_RULES[sum.type].zone === zone),
   );
 }
 
@@ -62,13 +64,10 @@ export function getZoneInflow(
   sums: readonly TypedAmount[],
   zone: Exclude<Zone, 'balance'>,
 ): Hundredths {
-  return sumAmounts(
-    sums
-      .filter(
-        sum =>
-          MOVEMENT_RULES[sum.type].zone === zone && !isOpeningType(sum.type),
-      )
-      .map(getReferenceEffect),
+  return sumReferenceEffects(
+    sums.filter(
+      sum => MOVEMENT_RULES[sum.type].zone === zone && !isOpeningType(sum.type),
+    ),
   );
 }
 
@@ -76,10 +75,8 @@ function getCategoryKindTotal(
   sums: readonly TypedAmount[],
   kind: CategoryKind,
 ): Hundredths {
-  return sumAmounts(
-    sums
-      .filter(sum => MOVEMENT_RULES[sum.type].categoryKind === kind)
-      .map(getReferenceEffect),
+  return sumReferenceEffects(
+    sums.filter(sum => MOVEMENT_RULES[sum.type].categoryKind === kind),
   );
 }
 

@@ -1,6 +1,6 @@
 import {
   Decimal,
-  MAX_INTEGER_DIGITS,
+  hasTooManyIntegerDigits,
   PRICE_DECIMAL_PLACES,
   type DecimalString,
 } from './decimal';
@@ -40,7 +40,7 @@ export function calculateUnitPrice(
   total: Hundredths,
 ): ParseResult<DecimalString> {
   const exactPrice = new Decimal(toMajorUnits(total)).div(quantity);
-  if (exactPrice.gte(`1e${MAX_INTEGER_DIGITS}`)) {
+  if (hasTooManyIntegerDigits(exactPrice)) {
     return {ok: false, reason: 'numberTooLarge'};
   }
   for (

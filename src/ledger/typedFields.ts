@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {
   Decimal,
-  MAX_INTEGER_DIGITS,
+  hasTooManyIntegerDigits,
   PRICE_DECIMAL_PLACES,
   QUANTITY_DECIMAL_PLACES,
   type DecimalString,
@@ -50,7 +50,7 @@ function requirePositiveDecimal(
   if (value.isZero()) {
     return {ok: false, reason: 'zeroNumber'};
   }
-  return value.gte(`1e${MAX_INTEGER_DIGITS}`)
+  return hasTooManyIntegerDigits(value)
     ? {ok: false, reason: 'numberTooLarge'}
     : {ok: true, value: value.toFixed()};
 }

@@ -1,6 +1,6 @@
 import {Decimal, PRICE_DECIMAL_PLACES, type DecimalString} from './decimal';
 import {LedgerError} from './errors';
-import type {Position} from './holdings';
+import {isPositionEmpty, type Position} from './holdings';
 import {sumAmounts, toMajorUnits, type Hundredths} from './money';
 import {getReferenceEffect, type TypedAmount} from './movementTypes';
 import {getMarketValue} from './trades';
@@ -26,7 +26,7 @@ export interface TradeTotals {
 
 /** Returns null when nothing is held. For display only: it is rounded. */
 export function getAveragePrice(position: Position): DecimalString | null {
-  if (position.quantity === '0') {
+  if (isPositionEmpty(position)) {
     return null;
   }
   return new Decimal(toMajorUnits(position.boughtAmount))
@@ -36,7 +36,7 @@ export function getAveragePrice(position: Position): DecimalString | null {
 }
 
 export function getCostBasis(position: CostPosition): Hundredths {
-  if (position.quantity === '0') {
+  if (isPositionEmpty(position)) {
     return 0;
   }
   return new Decimal(position.quantity)
@@ -101,7 +101,8 @@ export function getOverallResult(
   manualPrice: DecimalString | null,
   {bought, sold, fees}: TradeTotals,
 ): Hundredths | null {
-  const value =
-    position.quantity === '0' ? 0 : getEstimate(position, manualPrice)?.value;
+  const value = isPositionEmpty(position)
+    ? 0
+    : getEstimate(position, manualPrice)?.value;
   return value === undefined ? null : sumAmounts([value, sold, -bought, -fees]);
 }

@@ -1,6 +1,6 @@
 import {isTooFarInFuture} from '@ledger/dates';
 import type {CryptoAsset} from '@ledger/entities';
-import {createFieldError, LedgerError, requireRecord} from '@ledger/errors';
+import {createFieldError, LedgerError, requireRecordById} from '@ledger/errors';
 import {parseRecord} from '@ledger/fieldSchemas';
 import {EMPTY_POSITION} from '@ledger/holdings';
 import {assetSchema} from '@ledger/recordSchemas';
@@ -36,7 +36,7 @@ export function setManualPrice(
 ): Promise<void> {
   return repository.write(async writer => {
     const {assets} = await writer.getCatalog();
-    const stored = requireRecord(assets.find(({id}) => id === price.id));
+    const stored = requireRecordById(assets, price.id);
     const asset = parseRecord(assetSchema, {...stored, ...price});
     if (
       asset.manualPriceAt !== null &&

@@ -5,7 +5,7 @@ import {
   isLastActiveCategory,
 } from '@ledger/categories';
 import type {Category} from '@ledger/entities';
-import {createFieldError, LedgerError, requireRecord} from '@ledger/errors';
+import {createFieldError, LedgerError, requireRecordById} from '@ledger/errors';
 import {parseRecord} from '@ledger/fieldSchemas';
 import {categorySchema} from '@ledger/recordSchemas';
 import type {LedgerDependencies} from './dependencies';
@@ -44,7 +44,7 @@ export function setCategoryArchived(
 ): Promise<void> {
   return repository.write(async writer => {
     const {categories} = await writer.getCatalog();
-    const category = requireRecord(categories.find(record => record.id === id));
+    const category = requireRecordById(categories, id);
     if (archived && isLastActiveCategory(categories, category)) {
       throw new LedgerError({code: 'lastActiveCategory'});
     }
@@ -59,7 +59,7 @@ export function moveCategory(
 ): Promise<void> {
   return repository.write(async writer => {
     const {categories} = await writer.getCatalog();
-    const category = requireRecord(categories.find(record => record.id === id));
+    const category = requireRecordById(categories, id);
     const active = getActiveCategories(categories, category.kind);
     const adjacent = active[active.indexOf(category) + offset];
     if (category.archived || adjacent === undefined) {

@@ -3,7 +3,7 @@ import {
   type ContainerTotals,
 } from '@ledger/containerTotals';
 import type {Direction, Goal} from '@ledger/entities';
-import {requireRecord} from '@ledger/errors';
+import {requireRecordById} from '@ledger/errors';
 import {parseRecord} from '@ledger/fieldSchemas';
 import type {Hundredths} from '@ledger/money';
 import {directionSchema, goalSchema} from '@ledger/recordSchemas';
@@ -72,7 +72,7 @@ export function saveDirectionNotes(
 ): Promise<void> {
   return repository.write(async writer => {
     const {directions} = await writer.getCatalog();
-    const stored = requireRecord(directions.find(record => record.id === id));
+    const stored = requireRecordById(directions, id);
     await writer.putDirection(parseRecord(directionSchema, {...stored, notes}));
   });
 }
@@ -84,12 +84,10 @@ export function setContainerArchived(
   return repository.write(async writer => {
     const {goals, directions} = await writer.getCatalog();
     if (kind === 'goal') {
-      const goal = requireRecord(goals.find(record => record.id === id));
+      const goal = requireRecordById(goals, id);
       await writer.putGoal({...goal, archived});
     } else {
-      const direction = requireRecord(
-        directions.find(record => record.id === id),
-      );
+      const direction = requireRecordById(directions, id);
       await writer.putDirection({...direction, archived});
     }
   });

@@ -1,5 +1,5 @@
 import type {OccurredAt} from '@ledger/dates';
-import {createFieldError, requireRecord} from '@ledger/errors';
+import {createFieldError, requireRecordById} from '@ledger/errors';
 import {MAX_AMOUNT, type Hundredths} from '@ledger/money';
 import {getBalanceChange, getReferenceTotal} from '@ledger/totals';
 import type {LedgerDependencies} from './dependencies';
@@ -73,9 +73,7 @@ export function closeDirection(
 ): Promise<void> {
   return repository.write(async writer => {
     const {directions} = await writer.getCatalog();
-    const direction = requireRecord(
-      directions.find(({id}) => id === directionId),
-    );
+    const direction = requireRecordById(directions, directionId);
     const reference = {kind: 'direction', id: directionId} as const;
     const sums = await writer.sumMovements({reference});
     const total = getReferenceTotal(sums, directionId);

@@ -1,5 +1,5 @@
 import type {Movement} from '@ledger/entities';
-import {LedgerError, requireRecord} from '@ledger/errors';
+import {LedgerError, requireRecordById} from '@ledger/errors';
 import {
   applyTrade,
   EMPTY_POSITION,
@@ -100,7 +100,7 @@ async function updatePosition(
 ): Promise<void> {
   const position = await calculatePosition(writer, reference, change);
   const {assets} = await writer.getCatalog();
-  const asset = requireRecord(assets.find(({id}) => id === reference.id));
+  const asset = requireRecordById(assets, reference.id);
   assertValueInRange(position, asset.manualPrice);
   await writer.putPosition(asset.id, position);
 }

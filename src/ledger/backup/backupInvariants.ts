@@ -2,11 +2,9 @@ import {getActiveCategories} from '../categories';
 import {CATEGORY_KINDS, type Catalog, type LedgerSnapshot} from '../entities';
 import {getViolation} from '../errors';
 import {replayTrades} from '../holdings';
-import {sumAmounts} from '../money';
 import {groupMovementsByReference} from '../movementGroups';
-import {getReferenceEffect} from '../movementTypes';
 import {toNameKey} from '../text';
-import {assertTotalsInRange} from '../totals';
+import {assertTotalsInRange, sumReferenceEffects} from '../totals';
 import {assertValueInRange} from '../valuation';
 import {
   BackupError,
@@ -76,7 +74,7 @@ export function assertMovementsConsistent(ledger: LedgerSnapshot): void {
 
   for (const list of ['goals', 'directions'] as const) {
     ledger[list].forEach((container, index) => {
-      if (sumAmounts(getMovements(container.id).map(getReferenceEffect)) < 0) {
+      if (sumReferenceEffects(getMovements(container.id)) < 0) {
         const record = locateRecord(list, index, container);
         throw new BackupError({code: 'overdrawn', record});
       }

@@ -1,9 +1,7 @@
 import {z} from 'zod';
 import type {Goal} from '../entities';
-import {timestampSchema, withReason} from '../fieldSchemas';
+import {INVALID_VALUE, timestampSchema, withReason} from '../fieldSchemas';
 import {goalSchema} from '../recordSchemas';
-
-const INVALID_VALUE = withReason('invalidValue');
 
 const recordListSchema = z.custom<unknown[]>(Array.isArray, INVALID_VALUE);
 
