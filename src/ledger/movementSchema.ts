@@ -47,12 +47,18 @@ function findTradeIssue(movement: Movement): FieldIssue | null {
     return {field: 'fee', reason: 'invalidValue'};
   }
   if (!isTradeType(type)) {
-    return quantity === null && unitPrice === null
+    if (quantity !== null) {
+      return {field: 'quantity', reason: 'invalidValue'};
+    }
+    return unitPrice === null
       ? null
-      : {field: quantity ? 'quantity' : 'unitPrice', reason: 'invalidValue'};
+      : {field: 'unitPrice', reason: 'invalidValue'};
   }
-  if (quantity === null || unitPrice === null) {
-    return {field: quantity ? 'unitPrice' : 'quantity', reason: 'required'};
+  if (quantity === null) {
+    return {field: 'quantity', reason: 'required'};
+  }
+  if (unitPrice === null) {
+    return {field: 'unitPrice', reason: 'required'};
   }
   return getMarketValue(quantity, unitPrice) === amount
     ? null
@@ -81,7 +87,7 @@ const movementFieldsSchema = z.object(
 
 /**
  * The rules that one movement must meet alone, for every way of writing it.
- * Compiling makes it three times as fast without a JIT, which imports need.
+ * It is compiled for imports: that is three times as fast without a JIT.
  */
 export const movementSchema = z.compile(
   movementFieldsSchema.transform((movement, context): Movement => {

@@ -63,10 +63,11 @@ export function replayTimeline(
   tradesInEntryOrder: readonly Trade[],
 ): PositionTimeline {
   let position = EMPTY_POSITION;
-  const steps = sortTimeline(tradesInEntryOrder).map(trade => {
+  const steps: PositionTimeline['steps'] = [];
+  for (const trade of sortTimeline(tradesInEntryOrder)) {
     position = applyTrade(position, trade);
-    return {month: getTradeMonth(trade), position};
-  });
+    steps.push({month: getTradeMonth(trade), position});
+  }
   return {initial: EMPTY_POSITION, steps};
 }
 

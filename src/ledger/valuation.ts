@@ -51,6 +51,18 @@ export function sumCostBases(positions: Iterable<CostPosition>): Hundredths {
   return sumAmounts(Array.from(positions, getCostBasis));
 }
 
+function getGainPercent(
+  gain: Hundredths,
+  costBasis: Hundredths,
+): string | null {
+  if (costBasis === 0) {
+    return null;
+  }
+  const percent = new Decimal(gain).times(100).div(costBasis);
+  // Rounding first keeps a tiny loss from becoming "-0.0".
+  return percent.toDecimalPlaces(1).toFixed(1);
+}
+
 export function getEstimate(
   position: Position,
   manualPrice: DecimalString | null,
@@ -61,16 +73,7 @@ export function getEstimate(
   const costBasis = getCostBasis(position);
   const value = getMarketValue(position.quantity, manualPrice);
   const gain = value - costBasis;
-  const gainPercent =
-    costBasis === 0
-      ? null
-      : // Rounding first keeps a tiny loss from becoming "-0.0".
-        new Decimal(gain)
-          .times(100)
-          .div(costBasis)
-          .toDecimalPlaces(1)
-          .toFixed(1);
-  return {value, gain, gainPercent};
+  return {value, gain, gainPercent: getGainPercent(gain, costBasis)};
 }
 
 export function isEstimateInRange(estimate: Estimate | null): boolean {

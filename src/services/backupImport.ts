@@ -34,12 +34,14 @@ export async function validateBackupText(
   const parseMovement = createMovementParser(catalog);
   const onBatch = createBatchCallback(movementRecords.length, onProgress);
   const movements: Movement[] = [];
-  while (movements.length < movementRecords.length) {
-    const start = movements.length;
+  for (
+    let start = 0;
+    start < movementRecords.length;
+    start += MOVEMENTS_PER_BATCH
+  ) {
+    const batch = movementRecords.slice(start, start + MOVEMENTS_PER_BATCH);
     movements.push(
-      ...movementRecords
-        .slice(start, start + MOVEMENTS_PER_BATCH)
-        .map((record, offset) => parseMovement(record, start + offset)),
+      ...batch.map((record, offset) => parseMovement(record, start + offset)),
     );
     await onBatch(movements.length);
   }

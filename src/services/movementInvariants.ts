@@ -106,12 +106,13 @@ async function updatePosition(
 }
 
 function listChangedReferences({before, after}: MovementChange): Reference[] {
-  const references = [after, before].flatMap(
-    movement => (movement && getReference(movement)) ?? [],
-  );
-  return references[0]?.id === references[1]?.id
-    ? references.slice(0, 1)
-    : references;
+  const newReference = after && getReference(after);
+  const oldReference = before && getReference(before);
+  const references =
+    newReference?.id === oldReference?.id
+      ? [newReference]
+      : [newReference, oldReference];
+  return references.filter(reference => reference !== null);
 }
 
 /**

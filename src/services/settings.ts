@@ -68,7 +68,8 @@ export async function updateSettings(
 ): Promise<void> {
   const {repository, settingsStore, locale} = dependencies;
   await applyPendingSettings(dependencies);
-  // The repository's queue keeps two updates from overwriting each other.
+  // Reads nothing from the repository: its queue keeps two updates from
+  // overwriting each other.
   await repository.read(async () => {
     const current = parseSettings(await settingsStore.read(), locale);
     const updated = parseRecord(settingsSchema, {...current, ...changes});
