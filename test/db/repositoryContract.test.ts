@@ -6,11 +6,11 @@ import {createMemoryRepository} from '../fakes/memoryRepository';
 import {
   buildAsset,
   buildCategories,
-  buildDirection,
   buildGoal,
   buildLedger,
   buildMovement,
   buildTrade,
+  buildZoneRecords,
 } from '../support/builders';
 import {readSnapshot} from '../support/snapshot';
 import {openSqliteRepository} from '../support/sqlite';
@@ -18,7 +18,7 @@ import {openSqliteRepository} from '../support/sqlite';
 const MARCH = {from: '2027-03-01', to: '2027-03-31'};
 
 describe.each([
-  ['the SQLite repository', openSqliteRepository],
+  ['the SQLite repository', () => openSqliteRepository()],
   ['the in-memory fake', async () => createMemoryRepository()],
 ])('%s', (_name, openRepository) => {
   let repository: Repository;
@@ -32,9 +32,7 @@ describe.each([
     records: Partial<LedgerSnapshot> = {},
   ) {
     const ledger = buildLedger({
-      goals: [buildGoal()],
-      assets: [buildAsset()],
-      directions: [buildDirection()],
+      ...buildZoneRecords(),
       movements,
       ...records,
     });

@@ -3,6 +3,7 @@ import {EventType} from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
+import {SAFE_AREA_METRICS} from '../support/renderApp';
 import {
   chooseOption,
   flushUpdates,
@@ -15,11 +16,6 @@ import {
   notificationState,
 } from './support/fakeNotifeeModule';
 import {emitNotifeeEvent} from './support/notifications';
-
-const SAFE_AREA_METRICS = {
-  frame: {x: 0, y: 0, width: 390, height: 844},
-  insets: {top: 47, bottom: 34, left: 0, right: 0},
-};
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');

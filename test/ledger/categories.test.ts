@@ -4,7 +4,7 @@ import {
   pickMostUsedCategories,
 } from '@ledger/categories';
 import {toNameKey} from '@ledger/text';
-import {buildCategories} from '../support/builders';
+import {buildCategories, buildSum} from '../support/builders';
 
 it('treats names that differ in case, spacing or composition as equal', () => {
   expect(toNameKey(' CAFÉ ')).toBe(toNameKey('cafe\u0301'));
@@ -22,10 +22,9 @@ it('finds a name within its kind only', () => {
 
 it('picks the most used categories and keeps them in sort order', () => {
   const categories = getActiveCategories(buildCategories(), 'expense');
-  const sum = {type: 'expense', amount: 1, fee: 0} as const;
   const sums = [
-    {...sum, referenceId: 'travel', movementCount: 9},
-    {...sum, referenceId: 'health', movementCount: 2},
+    buildSum('expense', 'travel', 1_00, 9),
+    buildSum('expense', 'health', 1_00, 2),
   ];
   expect(pickMostUsedCategories(categories, sums, 3).map(({id}) => id)).toEqual(
     ['groceries', 'health', 'travel'],

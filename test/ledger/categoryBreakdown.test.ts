@@ -1,14 +1,5 @@
 import {getCategoryBreakdown} from '@ledger/categoryBreakdown';
-import type {MovementType} from '@ledger/movementTypes';
-import type {MovementSum} from '@ledger/totals';
-
-function buildSum(
-  type: MovementType,
-  referenceId: string,
-  amount: number,
-): MovementSum {
-  return {type, referenceId, amount, fee: 0, movementCount: 1};
-}
+import {buildSum} from '../support/builders';
 
 it('orders the categories by total and gives each its share', () => {
   const sums = [

@@ -1,26 +1,10 @@
 import {getContainerTotals} from '@ledger/containerTotals';
-import type {MovementType} from '@ledger/movementTypes';
-import type {MovementSum} from '@ledger/totals';
-
-function buildSum(
-  type: MovementType,
-  amount: number,
-  fields: Partial<MovementSum> = {},
-): MovementSum {
-  return {
-    type,
-    amount,
-    referenceId: 'fund',
-    fee: 0,
-    movementCount: 1,
-    ...fields,
-  };
-}
+import {buildSum} from '../support/builders';
 
 it('separates deposits from withdrawals', () => {
   const sums = [
-    buildSum('invest_in', 500_00, {movementCount: 3}),
-    buildSum('invest_out', 120_00, {movementCount: 2}),
+    buildSum('invest_in', 'fund', 500_00, 3),
+    buildSum('invest_out', 'fund', 120_00, 2),
   ];
   expect(getContainerTotals(sums, 'fund')).toEqual({
     total: 380_00,
@@ -32,12 +16,12 @@ it('separates deposits from withdrawals', () => {
 
 it('counts an opening amount as a deposit', () => {
   expect(
-    getContainerTotals([buildSum('invest_opening', 900_00)], 'fund'),
+    getContainerTotals([buildSum('invest_opening', 'fund', 900_00)], 'fund'),
   ).toMatchObject({deposited: 900_00, depositCount: 1});
 });
 
 it("leaves out another direction's sums", () => {
-  const sums = [buildSum('invest_in', 500_00, {referenceId: 'bakery'})];
+  const sums = [buildSum('invest_in', 'bakery', 500_00)];
   expect(getContainerTotals(sums, 'fund')).toEqual({
     total: 0,
     deposited: 0,

@@ -5,11 +5,11 @@ import {
   rewindTimeline,
 } from '@ledger/positionTimeline';
 import {getCostBasis} from '@ledger/valuation';
-import {buildTrade} from '../support/builders';
+import {buildMonthFields, buildTrade} from '../support/builders';
 
-const JANUARY = {occurredAt: '2027-01-10T12:00:00+01:00'};
-const FEBRUARY = {occurredAt: '2027-02-10T12:00:00+01:00'};
-const MARCH = {occurredAt: '2027-03-10T12:00:00+01:00'};
+const JANUARY = buildMonthFields('2027-01');
+const FEBRUARY = buildMonthFields('2027-02');
+const MARCH = buildMonthFields('2027-03');
 
 it('rewinds a sale and a buy to the position before them', () => {
   const latestTrades = [

@@ -4,11 +4,11 @@ import {
   validateBackupText,
 } from '@services/backupImport';
 import {loadSettings} from '@services/settings';
-import {createPickedFile} from '../fakes/fakeFileAccess';
 import {
   buildBackupText,
   buildMixedLedger,
   EXPORTED_AT,
+  readBackupFile,
   readStoredData,
   setJsonValue,
 } from '../support/backups';
@@ -22,9 +22,7 @@ async function importFile(
   dependencies: TestDependencies,
   content: string | Uint8Array,
 ): Promise<void> {
-  dependencies.fileAccess.fileToPick = createPickedFile('backup.json', content);
-  const file = await pickBackupFile(dependencies);
-  await importBackup(dependencies, await validateBackupText(file!.text));
+  await importBackup(dependencies, await readBackupFile(dependencies, content));
 }
 
 describe('the file', () => {

@@ -2,37 +2,21 @@ import fc from 'fast-check';
 import en from '@i18n/locales/en/ledger.json';
 import {BackupError} from '@ledger/backup/backupErrors';
 import {createBackupText, exportBackup} from '@services/backupExport';
-import {
-  importBackup,
-  pickBackupFile,
-  validateBackupText,
-} from '@services/backupImport';
+import {importBackup, validateBackupText} from '@services/backupImport';
 import {eraseAllData} from '@services/dataReplacement';
-import {createPickedFile} from '../fakes/fakeFileAccess';
 import {
   buildBackupText,
   buildMixedLedger,
   EXPORTED_AT,
+  readBackupFile,
   readStoredData,
   setJsonValue,
 } from '../support/backups';
 import {ledgerArbitrary, settingsArbitrary} from '../support/ledgerArbitraries';
 import {openSqliteRepository} from '../support/sqlite';
-import {
-  createTestDependencies,
-  type TestDependencies,
-} from '../support/testDependencies';
+import {createTestDependencies} from '../support/testDependencies';
 
 const SEED = 20270314;
-
-async function readBackupFile(
-  dependencies: TestDependencies,
-  content: string | Uint8Array,
-) {
-  dependencies.fileAccess.fileToPick = createPickedFile('backup.json', content);
-  const file = await pickBackupFile(dependencies);
-  return validateBackupText(file!.text);
-}
 
 it('returns every field of any ledger after export, erase and import', async () => {
   const repository = await openSqliteRepository();

@@ -1,4 +1,3 @@
-import {createSqliteRepository} from '@db/sqliteRepository';
 import en from '@i18n/locales/en/ledger.json';
 import es from '@i18n/locales/es/ledger.json';
 import {createInitialSettings} from '@ledger/settings';
@@ -8,7 +7,6 @@ import {
   loadSettings,
   updateSettings,
 } from '@services/settings';
-import {createSqlJsDriver} from '../../dev/sqlJsDriver';
 import {buildMixedLedger, readStoredData} from '../support/backups';
 import {
   buildDirection,
@@ -17,7 +15,7 @@ import {
   NOW,
 } from '../support/builders';
 import {EN_GB} from '../support/locales';
-import {openDatabase} from '../support/sqlite';
+import {openDatabase, openSqliteRepository} from '../support/sqlite';
 import {createTestDependencies} from '../support/testDependencies';
 
 const FAILURE = new Error('Simulated failure');
@@ -25,8 +23,7 @@ const FAILURE = new Error('Simulated failure');
 /** Returns a ledger of many database pages in which all text has "secret". */
 async function createSecretLedger() {
   const database = await openDatabase();
-  const repository = createSqliteRepository(createSqlJsDriver(database));
-  await repository.open();
+  const repository = await openSqliteRepository(database);
   const dependencies = await createTestDependencies({
     repository,
     ledger: {

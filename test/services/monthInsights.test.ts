@@ -1,26 +1,19 @@
 import type {Movement} from '@ledger/entities';
 import {loadMonthInsights} from '@services/monthInsights';
 import {
-  buildAsset,
-  buildDirection,
-  buildGoal,
+  buildMonthFields,
   buildMovement,
   buildTrade,
+  buildZoneRecords,
 } from '../support/builders';
 import {createTestDependencies} from '../support/testDependencies';
 
 const CURRENT_MONTH = '2027-03';
 
-function dateInMonth(month: string) {
-  return {occurredAt: `${month}-10T12:00:00+01:00`};
-}
-
 async function loadMonth(month: string, movements: Movement[]) {
   const dependencies = await createTestDependencies({
     ledger: {
-      goals: [buildGoal()],
-      assets: [buildAsset()],
-      directions: [buildDirection()],
+      ...buildZoneRecords(),
       movements,
     },
   });
@@ -33,9 +26,9 @@ it('returns null without any movement', async () => {
 
 it('gives six months of cash flow, empty months included', async () => {
   const insights = await loadMonth('2027-01', [
-    buildMovement('income', 900_00, dateInMonth('2026-09')),
-    buildMovement('income', 100_00, dateInMonth('2026-10')),
-    buildMovement('expense', 40_00, dateInMonth('2027-03')),
+    buildMovement('income', 900_00, buildMonthFields('2026-09')),
+    buildMovement('income', 100_00, buildMonthFields('2026-10')),
+    buildMovement('expense', 40_00, buildMonthFields('2027-03')),
   ]);
 
   expect(insights?.cashFlowWindow.map(({month, net}) => [month, net])).toEqual([
@@ -59,8 +52,8 @@ it('assigns a movement to the month of its own local date', async () => {
 
 it("compares the window's first month with the month before the window", async () => {
   const insights = await loadMonth('2026-10', [
-    buildMovement('expense', 30_00, dateInMonth('2026-09')),
-    buildMovement('expense', 50_00, dateInMonth('2026-10')),
+    buildMovement('expense', 30_00, buildMonthFields('2026-09')),
+    buildMovement('expense', 50_00, buildMonthFields('2026-10')),
   ]);
 
   expect(insights?.breakdowns.expense.change).toBe(20_00);
@@ -76,7 +69,7 @@ it('has no comparison in the month of the first movement', async () => {
 
 it('moves a month before the first movement to the first month', async () => {
   const insights = await loadMonth('2026-05', [
-    buildMovement('expense', 50_00, dateInMonth('2027-02')),
+    buildMovement('expense', 50_00, buildMonthFields('2027-02')),
   ]);
 
   expect(insights?.month).toBe('2027-02');
@@ -84,7 +77,7 @@ it('moves a month before the first movement to the first month', async () => {
 
 it('shows a future month that has a movement', async () => {
   const insights = await loadMonth('2027-04', [
-    buildMovement('expense', 50_00, dateInMonth('2027-04')),
+    buildMovement('expense', 50_00, buildMonthFields('2027-04')),
   ]);
 
   expect(insights?.cashFlowWindow[5]).toMatchObject({

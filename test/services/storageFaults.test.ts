@@ -13,7 +13,7 @@ import {
   readStoredData,
 } from '../support/backups';
 import {buildAsset, buildMovement, buildTrade} from '../support/builders';
-import {openDatabase} from '../support/sqlite';
+import {openDatabase, openSqliteRepository} from '../support/sqlite';
 import {createTestDependencies} from '../support/testDependencies';
 
 type Operation = (dependencies: ServiceDependencies) => Promise<unknown>;
@@ -46,8 +46,7 @@ async function runAndRestart(
 ) {
   const database = await openDatabase();
   const driver = createSqlJsDriver(database);
-  const repository = createSqliteRepository(driver);
-  await repository.open();
+  const repository = await openSqliteRepository(database);
   const dependencies = await createTestDependencies({
     repository,
     ledger: buildMixedLedger(),

@@ -7,28 +7,21 @@ import {loadHubSummary} from '@services/hub';
 import type {Repository} from '@services/repository';
 import {loadZoneTotalHistory} from '@services/zoneTotalHistory';
 import {
-  buildAsset,
-  buildDirection,
-  buildGoal,
+  buildMonthFields,
   buildMovement,
   buildTrade,
+  buildZoneRecords,
 } from '../support/builders';
 import {openSqliteRepository} from '../support/sqlite';
 import {createTestDependencies} from '../support/testDependencies';
 
 const CURRENT_MONTH = '2027-03';
 
-function dateInMonth(month: string) {
-  return {occurredAt: `${month}-10T12:00:00+01:00`};
-}
-
 function createLedger(movements: Movement[], repository?: Repository) {
   return createTestDependencies({
     repository,
     ledger: {
-      goals: [buildGoal()],
-      assets: [buildAsset()],
-      directions: [buildDirection()],
+      ...buildZoneRecords(),
       movements,
     },
   });
@@ -48,8 +41,8 @@ it('is empty without any movement', async () => {
 
 it("gives each month's closing total from the first movement on", async () => {
   const history = await loadHistory([
-    buildMovement('income', 1000_00, dateInMonth('2027-01')),
-    buildMovement('expense', 300_00, dateInMonth('2027-03')),
+    buildMovement('income', 1000_00, buildMonthFields('2027-01')),
+    buildMovement('expense', 300_00, buildMonthFields('2027-03')),
   ]);
 
   expect(history.map(({month, total}) => [month, total])).toEqual([
@@ -61,7 +54,7 @@ it("gives each month's closing total from the first movement on", async () => {
 
 it('carries older movements into the first of twelve months', async () => {
   const history = await loadHistory([
-    buildMovement('income', 1000_00, dateInMonth('2020-01')),
+    buildMovement('income', 1000_00, buildMonthFields('2020-01')),
   ]);
 
   expect(history[0]).toMatchObject({month: '2026-04', total: 1000_00});
@@ -70,9 +63,9 @@ it('carries older movements into the first of twelve months', async () => {
 it('leaves later movements out of an earlier year', async () => {
   const history = await loadHistory(
     [
-      buildMovement('income', 1000_00, dateInMonth('2026-03')),
+      buildMovement('income', 1000_00, buildMonthFields('2026-03')),
       buildTrade('crypto_buy', '1', '100', {
-        ...dateInMonth('2026-08'),
+        ...buildMonthFields('2026-08'),
         fee: 2_00,
       }),
     ],
@@ -83,13 +76,13 @@ it('leaves later movements out of an earlier year', async () => {
 });
 
 it('loses only the fee when money moves between zones', async () => {
-  const february = dateInMonth('2027-02');
+  const february = buildMonthFields('2027-02');
   const [februaryEnd] = await loadHistory([
     buildMovement('income', 1000_00, february),
     buildMovement('save_in', 300_00, february),
     buildMovement('invest_in', 100_00, february),
     buildTrade('crypto_buy', '0.5', '1000', {...february, fee: 2_00}),
-    buildMovement('save_out', 300_00, dateInMonth('2027-03')),
+    buildMovement('save_out', 300_00, buildMonthFields('2027-03')),
   ]);
 
   expect(februaryEnd).toEqual({
@@ -106,9 +99,9 @@ it('loses only the fee when money moves between zones', async () => {
 
 it('keeps the cost basis of a holding that was later sold out', async () => {
   const history = await loadHistory([
-    buildTrade('crypto_buy', '1', '20000', dateInMonth('2025-01')),
-    buildTrade('crypto_sell', '1', '30000', dateInMonth('2027-02')),
-    buildTrade('crypto_buy', '1', '60000', dateInMonth('2027-03')),
+    buildTrade('crypto_buy', '1', '20000', buildMonthFields('2025-01')),
+    buildTrade('crypto_sell', '1', '30000', buildMonthFields('2027-02')),
+    buildTrade('crypto_buy', '1', '60000', buildMonthFields('2027-03')),
   ]);
 
   expect(history.slice(-3).map(({zoneTotals}) => zoneTotals.crypto)).toEqual([
@@ -139,8 +132,8 @@ it("ends at the Hub's totals, even with a movement dated next month", async () =
 
 it('reads no older trades of an asset that stayed held', async () => {
   const dependencies = await createLedger([
-    buildTrade('crypto_buy', '2', '100', dateInMonth('2020-01')),
-    buildTrade('crypto_sell', '1', '150', dateInMonth('2027-01')),
+    buildTrade('crypto_buy', '2', '100', buildMonthFields('2020-01')),
+    buildTrade('crypto_sell', '1', '150', buildMonthFields('2027-01')),
   ]);
   const listTrades = jest.fn();
   const repository: Repository = {

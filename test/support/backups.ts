@@ -1,26 +1,28 @@
 import type {LedgerSnapshot} from '@ledger/entities';
 import {createBackupText} from '@services/backupExport';
+import {pickBackupFile, validateBackupText} from '@services/backupImport';
 import type {ServiceDependencies} from '@services/dependencies';
 import {readSettings} from '@services/settings';
+import {createPickedFile} from '../fakes/fakeFileAccess';
 import {
-  buildAsset,
-  buildDirection,
-  buildGoal,
   buildLedger,
   buildMovement,
   buildTrade,
+  buildZoneRecords,
 } from './builders';
 import {readSnapshot} from './snapshot';
-import {createTestDependencies, type TestOptions} from './testDependencies';
+import {
+  createTestDependencies,
+  type TestDependencies,
+  type TestOptions,
+} from './testDependencies';
 
 export const EXPORTED_AT = '2027-03-12T08:30:00.000Z';
 
 /** One movement in each zone. The balance is 1,073.50. */
 export function buildMixedLedger(): LedgerSnapshot {
   return buildLedger({
-    goals: [buildGoal()],
-    assets: [buildAsset()],
-    directions: [buildDirection()],
+    ...buildZoneRecords(),
     movements: [
       buildMovement('income', 2000_00, {id: 'pay'}),
       buildMovement('expense', 24_50, {id: 'shop', note: 'Café ☕'}),
@@ -40,6 +42,16 @@ export async function buildBackupText(
     ...options,
   });
   return createBackupText(dependencies, EXPORTED_AT);
+}
+
+/** Picks and validates `content` as the app does. */
+export async function readBackupFile(
+  dependencies: TestDependencies,
+  content: string | Uint8Array,
+) {
+  dependencies.fileAccess.fileToPick = createPickedFile('backup.json', content);
+  const file = await pickBackupFile(dependencies);
+  return validateBackupText(file!.text);
 }
 
 /** Sets the value at a path such as "movements.1.amount". Undefined removes it. */

@@ -1,5 +1,6 @@
 import en from '@i18n/locales/en/ledger.json';
 import {PRESET_CATEGORIES} from '@ledger/categories';
+import type {IsoMonth} from '@ledger/dates';
 import type {
   Category,
   CryptoAsset,
@@ -13,6 +14,7 @@ import {
   REFERENCE_FIELDS,
   type MovementType,
 } from '@ledger/movementTypes';
+import type {MovementSum} from '@ledger/totals';
 import {getMarketValue} from '@ledger/trades';
 
 /** Sunday 14 March 2027, 14:05 in the tests' time zone. */
@@ -72,6 +74,20 @@ export function buildDirection(fields: Partial<Direction> = {}): Direction {
   };
 }
 
+/** The goal, asset and direction that movements refer to by default. */
+export function buildZoneRecords() {
+  return {
+    goals: [buildGoal()],
+    assets: [buildAsset()],
+    directions: [buildDirection()],
+  };
+}
+
+/** The movement fields for noon on the 10th of `month`, such as "2027-01". */
+export function buildMonthFields(month: IsoMonth) {
+  return {occurredAt: `${month}-10T12:00:00+01:00`};
+}
+
 function getDefaultReference(type: MovementType): Partial<Movement> {
   const {referenceKind, categoryKind} = MOVEMENT_RULES[type];
   const ids = {
@@ -123,6 +139,15 @@ export function buildTrade(
     unitPrice,
     ...fields,
   });
+}
+
+export function buildSum(
+  type: MovementType,
+  referenceId: string,
+  amount: number,
+  movementCount = 1,
+): MovementSum {
+  return {type, referenceId, amount, fee: 0, movementCount};
 }
 
 export function buildLedger(

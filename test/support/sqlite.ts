@@ -8,11 +8,12 @@ export async function openDatabase(bytes?: Uint8Array): Promise<Database> {
   return new sqlJs.Database(bytes);
 }
 
-/** Returns the real repository on an in-memory SQLite database, migrated. */
-export async function openSqliteRepository(): Promise<Repository> {
-  const repository = createSqliteRepository(
-    createSqlJsDriver(await openDatabase()),
-  );
+/** Returns the real repository, migrated. `database` defaults to an empty one. */
+export async function openSqliteRepository(
+  database?: Database,
+): Promise<Repository> {
+  const driver = createSqlJsDriver(database ?? (await openDatabase()));
+  const repository = createSqliteRepository(driver);
   await repository.open();
   return repository;
 }
