@@ -1,4 +1,8 @@
-import type {LedgerSnapshot, Movement} from '@ledger/entities';
+import type {
+  LedgerSnapshot,
+  Movement,
+  ReminderSchedule,
+} from '@ledger/entities';
 import type {MovementFilter} from '@ledger/movementFilter';
 import type {Repository} from '@services/repository';
 import {writeSnapshot} from '@services/snapshot';
@@ -281,22 +285,43 @@ describe.each([
     );
   });
 
-  it('replaces the reminder schedules and lists the earliest first', async () => {
-    const buildSchedule = (day: number) =>
-      ({
+  describe('reminder schedules', () => {
+    function storeSchedules(...days: number[]) {
+      const schedules = days.map((day): ReminderSchedule => ({
         kind: 'daily',
         notificationId: `daily-${day}`,
         nextFire: `2027-03-${day}T19:00:00.000Z`,
-      }) as const;
-    await repository.write(writer =>
-      writer.replaceReminderSchedules([buildSchedule(14)]),
-    );
-    await repository.write(writer =>
-      writer.replaceReminderSchedules([buildSchedule(16), buildSchedule(15)]),
-    );
-    expect(
-      await repository.read(reader => reader.listReminderSchedules()),
-    ).toEqual([buildSchedule(15), buildSchedule(16)]);
+      }));
+      return repository.write(writer =>
+        writer.replaceReminderSchedules(schedules),
+      );
+    }
+
+    const listSchedules = () =>
+      repository.read(reader => reader.listReminderSchedules());
+
+    it('replace the stored ones', async () => {
+      await storeSchedules(14);
+
+      await storeSchedules(15);
+
+      expect(await listSchedules()).toEqual([
+        {
+          kind: 'daily',
+          notificationId: 'daily-15',
+          nextFire: '2027-03-15T19:00:00.000Z',
+        },
+      ]);
+    });
+
+    it('are listed earliest first', async () => {
+      await storeSchedules(16, 15);
+
+      expect(await listSchedules()).toMatchObject([
+        {notificationId: 'daily-15'},
+        {notificationId: 'daily-16'},
+      ]);
+    });
   });
 
   it.each(['{"currency":"JPY"}', null])(

@@ -1,13 +1,27 @@
+import type {Movement} from '@ledger/entities';
 import {getSellableQuantity, replayTrades} from '@ledger/holdings';
 import {getAveragePrice, getCostBasis, getEstimate} from '@ledger/valuation';
 import {buildTrade} from '../support/builders';
 
-function onMarch(day: number) {
+function buildMarchFields(day: number) {
   return {occurredAt: `2027-03-${String(day).padStart(2, '0')}T12:00:00+01:00`};
 }
 
-const buildBuy = buildTrade.bind(null, 'crypto_buy');
-const buildSale = buildTrade.bind(null, 'crypto_sell');
+function buildBuy(
+  quantity: string,
+  unitPrice: string,
+  fields?: Partial<Movement>,
+) {
+  return buildTrade('crypto_buy', quantity, unitPrice, fields);
+}
+
+function buildSale(
+  quantity: string,
+  unitPrice: string,
+  fields?: Partial<Movement>,
+) {
+  return buildTrade('crypto_sell', quantity, unitPrice, fields);
+}
 
 describe('a position', () => {
   it('leaves the fee out of the cost basis', () => {
@@ -94,11 +108,11 @@ describe('a position', () => {
 });
 
 describe('getSellableQuantity', () => {
-  const sale = buildSale('0.75', '100', onMarch(10));
+  const sale = buildSale('0.75', '100', buildMarchFields(10));
   const trades = [
-    buildBuy('1', '100', onMarch(5)),
+    buildBuy('1', '100', buildMarchFields(5)),
     sale,
-    buildBuy('2', '100', onMarch(12)),
+    buildBuy('2', '100', buildMarchFields(12)),
   ];
 
   it.each([
@@ -107,7 +121,10 @@ describe('getSellableQuantity', () => {
     ['everything after the last trade', 13, '2.25'],
   ])('offers %s', (_description, day, expected) => {
     expect(
-      getSellableQuantity(trades, {id: 'new', ...onMarch(day)}).toFixed(),
+      getSellableQuantity(trades, {
+        id: 'new',
+        ...buildMarchFields(day),
+      }).toFixed(),
     ).toBe(expected);
   });
 

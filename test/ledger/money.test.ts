@@ -24,7 +24,7 @@ it('throws instead of returning an inexact sum', () => {
 });
 
 describe('getPercentShares', () => {
-  it('gives the spare percent to the largest remainder', () => {
+  it('gives the unassigned percent to the largest remainder', () => {
     expect(getPercentShares([3482_16, 4350_00, 2161_70, 5200_00])).toEqual([
       23, 29, 14, 34,
     ]);

@@ -4,7 +4,7 @@ import {
   listMonthsEndingAt,
 } from '@ledger/monthWindows';
 
-it('lists months across the turn of a year, oldest first', () => {
+it('lists months across a year boundary, oldest first', () => {
   expect(listMonthsEndingAt('2027-02', 3)).toEqual([
     '2026-12',
     '2027-01',

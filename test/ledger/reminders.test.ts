@@ -212,12 +212,18 @@ describe('any plan', () => {
     });
   });
 
-  it('fires each summary on its weekday, 1 to 7 days after its week ends', () => {
+  it('fires each summary on its weekday', () => {
+    assertProperty((settings, now) => {
+      for (const {fireAt} of planWeeklySummaries(settings, now)) {
+        expect(getISODay(fireAt)).toBe(settings.weeklyDay);
+      }
+    });
+  });
+
+  it('fires each summary 1 to 7 days after its week ends', () => {
     assertProperty((settings, now) => {
       for (const {fireAt, range} of planWeeklySummaries(settings, now)) {
         const dayCount = differenceInCalendarDays(fireAt, parseISO(range.to));
-
-        expect(getISODay(fireAt)).toBe(settings.weeklyDay);
         expect(dayCount).toBeGreaterThanOrEqual(1);
         expect(dayCount).toBeLessThanOrEqual(7);
       }

@@ -6,7 +6,7 @@ import {createTestDependencies} from '../support/testDependencies';
 
 const PRICE = {manualPrice: '120', manualPriceAt: NOW};
 
-function createLedger(movements: Movement[] = []) {
+function createDependencies(movements: Movement[] = []) {
   return createTestDependencies({
     ledger: {assets: [buildAsset(PRICE)], movements},
   });
@@ -18,7 +18,7 @@ async function readAssets({repository}: LedgerDependencies) {
 
 describe('saveAsset', () => {
   it('keeps the manual price and the creation time of an edited asset', async () => {
-    const dependencies = await createLedger();
+    const dependencies = await createDependencies();
 
     await saveAsset(dependencies, {id: 'btc', symbol: 'xbt', name: 'Bitcoin'});
 
@@ -28,7 +28,7 @@ describe('saveAsset', () => {
   });
 
   it("rejects another asset's symbol in any letter case", async () => {
-    const dependencies = await createLedger();
+    const dependencies = await createDependencies();
 
     await expect(
       saveAsset(dependencies, {id: 'new', symbol: 'btc', name: 'Wrapped'}),
@@ -40,7 +40,7 @@ describe('saveAsset', () => {
 
 describe('setManualPrice', () => {
   it('stores all twelve decimals of a price', async () => {
-    const dependencies = await createLedger();
+    const dependencies = await createDependencies();
 
     await setManualPrice(dependencies, {
       ...PRICE,
@@ -54,7 +54,7 @@ describe('setManualPrice', () => {
   });
 
   it('rejects a price that values the holding at a trillion', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildTrade('crypto_buy', '1000', '1'),
     ]);
 
@@ -70,7 +70,7 @@ describe('setManualPrice', () => {
   });
 
   it('rejects a price for a deleted asset', async () => {
-    const dependencies = await createLedger();
+    const dependencies = await createDependencies();
 
     await expect(
       setManualPrice(dependencies, {...PRICE, id: 'eth'}),
@@ -80,7 +80,7 @@ describe('setManualPrice', () => {
 
 describe('deleteAsset', () => {
   it('deletes an asset without trades', async () => {
-    const dependencies = await createLedger();
+    const dependencies = await createDependencies();
 
     await deleteAsset(dependencies, 'btc');
 
@@ -88,7 +88,7 @@ describe('deleteAsset', () => {
   });
 
   it('rejects a sold-out asset, which still has trades', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildTrade('crypto_buy', '1', '100'),
       buildTrade('crypto_sell', '1', '100'),
     ]);

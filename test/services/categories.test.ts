@@ -20,7 +20,7 @@ const DUPLICATE_NAME = {
   },
 };
 
-function createApp(
+function createDependencies(
   getChanges: (category: Category) => Partial<Category> = () => ({}),
 ) {
   const categories = buildCategories().map(category => ({
@@ -34,32 +34,32 @@ async function listCategories({repository}: TestDependencies) {
   return (await repository.read(reader => reader.getCatalog())).categories;
 }
 
-async function listIncomeIds(app: TestDependencies) {
-  return getActiveCategories(await listCategories(app), 'income').map(
+async function listIncomeIds(dependencies: TestDependencies) {
+  return getActiveCategories(await listCategories(dependencies), 'income').map(
     ({id}) => id,
   );
 }
 
 describe('saveCategory', () => {
   it('adds a category last, with its name trimmed', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
-    await saveCategory(app, {...PETS, name: '  Pets '});
+    await saveCategory(dependencies, {...PETS, name: '  Pets '});
 
-    expect((await listCategories(app)).at(-1)).toMatchObject(PETS);
+    expect((await listCategories(dependencies)).at(-1)).toMatchObject(PETS);
   });
 
   it('keeps the order and the preset key in a rename', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
-    await saveCategory(app, {
+    await saveCategory(dependencies, {
       id: 'salary',
       kind: 'income',
       name: 'Wages',
       icon: 'cash',
     });
 
-    expect((await listCategories(app))[0]).toMatchObject({
+    expect((await listCategories(dependencies))[0]).toMatchObject({
       name: 'Wages',
       icon: 'cash',
       presetKey: 'salary',
@@ -67,79 +67,83 @@ describe('saveCategory', () => {
   });
 
   it('rejects "CAFÉ" beside "café"', async () => {
-    const app = await createApp();
-    await saveCategory(app, {...PETS, name: 'café'});
+    const dependencies = await createDependencies();
+    await saveCategory(dependencies, {...PETS, name: 'café'});
 
     await expect(
-      saveCategory(app, {...PETS, id: 'second', name: 'CAFÉ'}),
+      saveCategory(dependencies, {...PETS, id: 'second', name: 'CAFÉ'}),
     ).rejects.toMatchObject(DUPLICATE_NAME);
   });
 
   it('rejects the name of an archived category', async () => {
-    const app = await createApp(({id}) => ({archived: id === 'travel'}));
+    const dependencies = await createDependencies(({id}) => ({
+      archived: id === 'travel',
+    }));
 
     await expect(
-      saveCategory(app, {...PETS, name: 'Travel'}),
+      saveCategory(dependencies, {...PETS, name: 'Travel'}),
     ).rejects.toMatchObject(DUPLICATE_NAME);
   });
 
   it('allows a name that only the other kind has', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
-    await saveCategory(app, {...PETS, name: 'Gifts'});
+    await saveCategory(dependencies, {...PETS, name: 'Gifts'});
 
-    expect((await listCategories(app)).at(-1)?.name).toBe('Gifts');
+    expect((await listCategories(dependencies)).at(-1)?.name).toBe('Gifts');
   });
 
   it('allows a rename that changes only the letter case', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
-    await saveCategory(app, {
+    await saveCategory(dependencies, {
       id: 'salary',
       kind: 'income',
       name: 'SALARY',
       icon: 'cash',
     });
 
-    expect((await listCategories(app))[0]?.name).toBe('SALARY');
+    expect((await listCategories(dependencies))[0]?.name).toBe('SALARY');
   });
 
   it('rejects a name of 31 characters', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
     await expect(
-      saveCategory(app, {...PETS, name: 'x'.repeat(31)}),
+      saveCategory(dependencies, {...PETS, name: 'x'.repeat(31)}),
     ).rejects.toMatchObject({violation: {reason: 'categoryNameTooLong'}});
   });
 });
 
 describe('setCategoryArchived', () => {
   it('restores a category at its former index', async () => {
-    const app = await createApp(({id}) => ({archived: id === 'freelance'}));
+    const dependencies = await createDependencies(({id}) => ({
+      archived: id === 'freelance',
+    }));
 
-    await setCategoryArchived(app, {id: 'freelance', archived: false});
+    await setCategoryArchived(dependencies, {id: 'freelance', archived: false});
 
-    expect((await listIncomeIds(app))[1]).toBe('freelance');
+    expect((await listIncomeIds(dependencies))[1]).toBe('freelance');
   });
 
   it('rejects archiving the last active category of a kind', async () => {
-    const app = await createApp(({id, kind}) => ({
+    const dependencies = await createDependencies(({id, kind}) => ({
       archived: kind === 'income' && id !== 'salary',
     }));
 
     await expect(
-      setCategoryArchived(app, {id: 'salary', archived: true}),
+      setCategoryArchived(dependencies, {id: 'salary', archived: true}),
     ).rejects.toMatchObject({violation: {code: 'lastActiveCategory'}});
   });
 });
 
 describe('moveCategory', () => {
   it('swaps a category with the one above it', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
-    await moveCategory(app, {id: 'gifts', offset: -1});
+    await moveCategory(dependencies, {id: 'gifts', offset: -1});
 
-    expect((await listIncomeIds(app)).slice(0, 3)).toEqual([
+    expect((await listIncomeIds(dependencies)).slice(0, 3)).toEqual([
       'salary',
       'gifts',
       'freelance',
@@ -147,27 +151,32 @@ describe('moveCategory', () => {
   });
 
   it('skips an archived neighbour', async () => {
-    const app = await createApp(({id}) => ({archived: id === 'freelance'}));
+    const dependencies = await createDependencies(({id}) => ({
+      archived: id === 'freelance',
+    }));
 
-    await moveCategory(app, {id: 'salary', offset: 1});
+    await moveCategory(dependencies, {id: 'salary', offset: 1});
 
-    expect((await listIncomeIds(app)).slice(0, 2)).toEqual(['gifts', 'salary']);
+    expect((await listIncomeIds(dependencies)).slice(0, 2)).toEqual([
+      'gifts',
+      'salary',
+    ]);
   });
 
   it('does not move the last income category among the expenses', async () => {
-    const app = await createApp();
+    const dependencies = await createDependencies();
 
-    await moveCategory(app, {id: 'otherIncome', offset: 1});
+    await moveCategory(dependencies, {id: 'otherIncome', offset: 1});
 
-    expect(await listCategories(app)).toEqual(buildCategories());
+    expect(await listCategories(dependencies)).toEqual(buildCategories());
   });
 
   it('reorders imported categories that share one sortOrder', async () => {
-    const app = await createApp(() => ({sortOrder: 0}));
+    const dependencies = await createDependencies(() => ({sortOrder: 0}));
 
-    await moveCategory(app, {id: 'salary', offset: 1});
+    await moveCategory(dependencies, {id: 'salary', offset: 1});
 
-    expect((await listIncomeIds(app)).slice(0, 3)).toEqual([
+    expect((await listIncomeIds(dependencies)).slice(0, 3)).toEqual([
       'freelance',
       'salary',
       'gifts',

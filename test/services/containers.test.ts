@@ -15,7 +15,7 @@ import {createTestDependencies} from '../support/testDependencies';
 
 const TRIP = {kind: 'goal', id: 'trip'} as const;
 
-function createGoalLedger(movements: Movement[]) {
+function createGoalDependencies(movements: Movement[]) {
   return createTestDependencies({ledger: {goals: [buildGoal()], movements}});
 }
 
@@ -46,7 +46,7 @@ it.each([
 
 describe('deleting a goal', () => {
   it('reports its movement count and the change of the balance', async () => {
-    const dependencies = await createGoalLedger([
+    const dependencies = await createGoalDependencies([
       buildMovement('income', 1000_00),
       buildMovement('save_in', 300_00),
       buildMovement('save_out', 100_00),
@@ -60,7 +60,7 @@ describe('deleting a goal', () => {
 
   it('deletes its own movements and no others', async () => {
     const income = buildMovement('income', 1000_00);
-    const dependencies = await createGoalLedger([
+    const dependencies = await createGoalDependencies([
       income,
       buildMovement('save_in', 300_00),
     ]);
@@ -72,7 +72,7 @@ describe('deleting a goal', () => {
   });
 
   it('needs no confirmation to raise a balance that stays negative', async () => {
-    const dependencies = await createGoalLedger([
+    const dependencies = await createGoalDependencies([
       buildMovement('expense', 50_00),
       buildMovement('save_in', 300_00),
     ]);
@@ -88,7 +88,7 @@ describe('deleting a goal whose opening 500 was returned, and 200 spent', () => 
   ];
 
   it('is rejected until the balance of −200 is confirmed', async () => {
-    const dependencies = await createGoalLedger(movements);
+    const dependencies = await createGoalDependencies(movements);
     expect(await getRejection(deleteContainer(dependencies, TRIP))).toEqual({
       code: 'negativeBalance',
       balance: -200_00,
@@ -96,7 +96,7 @@ describe('deleting a goal whose opening 500 was returned, and 200 spent', () => 
   });
 
   it('leaves a balance of −200 once confirmed', async () => {
-    const dependencies = await createGoalLedger(movements);
+    const dependencies = await createGoalDependencies(movements);
     await deleteContainer(dependencies, TRIP, {allowNegativeBalance: true});
     expect((await loadZoneTotals(dependencies)).balance).toBe(-200_00);
   });

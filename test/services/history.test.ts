@@ -8,7 +8,7 @@ import {
 } from '../support/builders';
 import {createTestDependencies} from '../support/testDependencies';
 
-function createLedger(movements: Movement[]) {
+function createDependencies(movements: Movement[]) {
   return createTestDependencies({
     ledger: {goals: [buildGoal()], assets: [buildAsset()], movements},
   });
@@ -20,7 +20,7 @@ function buildExpenses(count: number, amount: number): Movement[] {
 
 describe('loadHistoryPage', () => {
   it('totals each day by its effect on the balance, fees included', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('income', 2000_00, {
         occurredAt: '2027-03-09T09:00:00+01:00',
       }),
@@ -34,7 +34,7 @@ describe('loadHistoryPage', () => {
   });
 
   it('totals all 60 movements of a day on a page that holds 50', async () => {
-    const dependencies = await createLedger(buildExpenses(60, 1_00));
+    const dependencies = await createDependencies(buildExpenses(60, 1_00));
 
     const page = await loadHistoryPage(dependencies, {}, null);
 
@@ -43,7 +43,7 @@ describe('loadHistoryPage', () => {
   });
 
   it('totals the whole day on a page that starts inside it', async () => {
-    const dependencies = await createLedger(buildExpenses(60, 1_00));
+    const dependencies = await createDependencies(buildExpenses(60, 1_00));
     const {nextCursor} = await loadHistoryPage(dependencies, {}, null);
 
     const page = await loadHistoryPage(dependencies, {}, nextCursor);
@@ -53,7 +53,7 @@ describe('loadHistoryPage', () => {
   });
 
   it('leaves movements that do not match out of a day total', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('expense', 3_80, {note: 'Café'}),
       buildMovement('expense', 64_20, {note: 'Weekly shop'}),
     ]);
@@ -68,7 +68,7 @@ describe('loadHistoryPage', () => {
   });
 
   it('counts a movement on its own local date, whatever its offset', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('expense', 5_00, {occurredAt: '2027-03-01T00:30:00+08:00'}),
     ]);
 
@@ -78,7 +78,7 @@ describe('loadHistoryPage', () => {
   });
 
   it('returns an empty last page when nothing matches', async () => {
-    const dependencies = await createLedger(buildExpenses(1, 5_00));
+    const dependencies = await createDependencies(buildExpenses(1, 5_00));
 
     expect(
       await loadHistoryPage(dependencies, {types: ['income']}, null),
@@ -88,7 +88,7 @@ describe('loadHistoryPage', () => {
 
 describe('loadHistoryTotals', () => {
   it('covers all 120 matches, not one page', async () => {
-    const dependencies = await createLedger(buildExpenses(120, 2_00));
+    const dependencies = await createDependencies(buildExpenses(120, 2_00));
 
     expect(await loadHistoryTotals(dependencies, {})).toMatchObject({
       expenses: 240_00,
@@ -97,7 +97,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('lowers expenses of 110 to 10 with a refund of 100', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('expense', 110_00),
       buildMovement('refund', 100_00),
     ]);
@@ -110,7 +110,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('has no balance change for incomes, expenses and refunds alone', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('income', 500_00),
       buildMovement('expense', 110_00),
       buildMovement('refund', 100_00),
@@ -122,7 +122,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('counts a purchase of 500 with a fee of 2 in the balance change only', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('income', 2000_00),
       buildTrade('crypto_buy', '0.5', '1000', {fee: 2_00}),
     ]);
@@ -133,7 +133,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('counts adjustments in the balance change only', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('adjust_in', 5000_00),
       buildMovement('adjust_out', 20_00),
     ]);
@@ -146,7 +146,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('gives an opening amount a balance change of 0', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('save_opening', 800_00),
     ]);
 
@@ -154,7 +154,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('does not report an empty ledger when only the result is empty', async () => {
-    const dependencies = await createLedger(buildExpenses(1, 5_00));
+    const dependencies = await createDependencies(buildExpenses(1, 5_00));
 
     expect(
       await loadHistoryTotals(dependencies, {types: ['income']}),
@@ -162,7 +162,7 @@ describe('loadHistoryTotals', () => {
   });
 
   it('reports an empty ledger under any filter', async () => {
-    const dependencies = await createLedger([]);
+    const dependencies = await createDependencies([]);
 
     const totals = await loadHistoryTotals(dependencies, {types: ['income']});
 

@@ -16,7 +16,7 @@ import {
   type TestDependencies,
 } from '../support/testDependencies';
 
-function createLedger(movement: Movement) {
+function createDependencies(movement: Movement) {
   return createTestDependencies({
     ledger: {
       goals: [buildGoal()],
@@ -37,7 +37,9 @@ describe('correcting a balance of 100', () => {
     [0, ['adjust_out', 100_00]],
     [-20_00, ['adjust_out', 120_00]],
   ])('to %i records the difference', async (actualBalance, expected) => {
-    const dependencies = await createLedger(buildMovement('income', 100_00));
+    const dependencies = await createDependencies(
+      buildMovement('income', 100_00),
+    );
     await correctBalance(dependencies, {actualBalance, occurredAt: NOW});
     expect(await listAddedMovements(dependencies)).toEqual([expected]);
   });
@@ -46,7 +48,9 @@ describe('correcting a balance of 100', () => {
     [100_00, 'balanceUnchanged'],
     [-999999999_99, 'correctionTooLarge'],
   ])('to %i is rejected with %s', async (actualBalance, reason) => {
-    const dependencies = await createLedger(buildMovement('income', 100_00));
+    const dependencies = await createDependencies(
+      buildMovement('income', 100_00),
+    );
     const write = correctBalance(dependencies, {
       actualBalance,
       occurredAt: NOW,
@@ -64,7 +68,9 @@ describe('spending from a goal of 300', () => {
   };
 
   it('records a return, then an expense', async () => {
-    const dependencies = await createLedger(buildMovement('save_in', 300_00));
+    const dependencies = await createDependencies(
+      buildMovement('save_in', 300_00),
+    );
     await spendFromGoal(dependencies, spending);
     expect(await listAddedMovements(dependencies)).toEqual([
       ['save_out', 120_00],
@@ -73,12 +79,16 @@ describe('spending from a goal of 300', () => {
   });
 
   it('resolves to what is left', async () => {
-    const dependencies = await createLedger(buildMovement('save_in', 300_00));
+    const dependencies = await createDependencies(
+      buildMovement('save_in', 300_00),
+    );
     expect(await spendFromGoal(dependencies, spending)).toBe(180_00);
   });
 
   it('writes neither movement if the second is invalid', async () => {
-    const dependencies = await createLedger(buildMovement('save_in', 300_00));
+    const dependencies = await createDependencies(
+      buildMovement('save_in', 300_00),
+    );
     await getRejection(
       spendFromGoal(dependencies, {...spending, categoryId: 'salary'}),
     );
@@ -116,7 +126,7 @@ describe('closing a direction of 1,200', () => {
     ],
     [1200_00, null, [['invest_out', 1200_00]]],
   ])('for %i books the difference', async (received, categoryId, expected) => {
-    const dependencies = await createLedger(
+    const dependencies = await createDependencies(
       buildMovement('invest_in', 1200_00),
     );
     await closeDirection(dependencies, {...closing, received, categoryId});
@@ -124,7 +134,7 @@ describe('closing a direction of 1,200', () => {
   });
 
   it('archives it', async () => {
-    const dependencies = await createLedger(
+    const dependencies = await createDependencies(
       buildMovement('invest_in', 1200_00),
     );
     await closeDirection(dependencies, {

@@ -19,7 +19,7 @@ const MARCH_1 = {occurredAt: '2027-03-01T12:00:00+01:00'};
 const MARCH_12 = {occurredAt: '2027-03-12T12:00:00+01:00'};
 
 /** A ledger with 10,000.00 of income, two goals, two assets and a direction. */
-function createLedger(
+function createDependencies(
   movements: Movement[] = [],
   records: Partial<LedgerSnapshot> = {},
 ) {
@@ -37,11 +37,12 @@ function createLedger(
 describe('a goal with 300 saved and 200 returned', () => {
   const deposit = buildMovement('save_in', 300_00);
   const withdrawal = buildMovement('save_out', 200_00);
-  const createGoalLedger = () => createLedger([deposit, withdrawal]);
+  const createGoalDependencies = () =>
+    createDependencies([deposit, withdrawal]);
 
   it('rejects returning more than is left', async () => {
     const write = saveMovement(
-      await createGoalLedger(),
+      await createGoalDependencies(),
       buildMovement('save_out', 100_01),
     );
     expect(await getRejection(write)).toEqual({
@@ -51,7 +52,7 @@ describe('a goal with 300 saved and 200 returned', () => {
   });
 
   it('leaves the edited return out of what is available', async () => {
-    const write = saveMovement(await createGoalLedger(), {
+    const write = saveMovement(await createGoalDependencies(), {
       ...withdrawal,
       amount: 400_00,
     });
@@ -62,7 +63,7 @@ describe('a goal with 300 saved and 200 returned', () => {
   });
 
   it('rejects deleting the 300', async () => {
-    const write = deleteMovement(await createGoalLedger(), deposit.id);
+    const write = deleteMovement(await createGoalDependencies(), deposit.id);
     expect(await getRejection(write)).toEqual({
       code: 'goalOverdrawn',
       shortfall: 200_00,
@@ -70,7 +71,7 @@ describe('a goal with 300 saved and 200 returned', () => {
   });
 
   it('rejects editing the 300 to 100', async () => {
-    const write = saveMovement(await createGoalLedger(), {
+    const write = saveMovement(await createGoalDependencies(), {
       ...deposit,
       amount: 100_00,
     });
@@ -81,7 +82,7 @@ describe('a goal with 300 saved and 200 returned', () => {
   });
 
   it('rejects moving the 300 to another goal', async () => {
-    const write = saveMovement(await createGoalLedger(), {
+    const write = saveMovement(await createGoalDependencies(), {
       ...deposit,
       goalId: 'car',
     });
@@ -93,7 +94,9 @@ describe('a goal with 300 saved and 200 returned', () => {
 });
 
 it("rejects a withdrawal above a direction's total", async () => {
-  const dependencies = await createLedger([buildMovement('invest_in', 100_00)]);
+  const dependencies = await createDependencies([
+    buildMovement('invest_in', 100_00),
+  ]);
   const write = saveMovement(dependencies, buildMovement('invest_out', 150_00));
   expect(await getRejection(write)).toEqual({
     code: 'amountUnavailable',
@@ -104,11 +107,11 @@ it("rejects a withdrawal above a direction's total", async () => {
 describe('a holding bought on 10 March and partly sold on 12 March', () => {
   const buy = buildTrade('crypto_buy', '1', '1000');
   const sale = buildTrade('crypto_sell', '0.75', '1200', MARCH_12);
-  const createHoldingLedger = () => createLedger([buy, sale]);
+  const createHoldingDependencies = () => createDependencies([buy, sale]);
 
   it('rejects a sale above the quantity held', async () => {
     const write = saveMovement(
-      await createHoldingLedger(),
+      await createHoldingDependencies(),
       buildTrade('crypto_sell', '0.3', '1000', MARCH_12),
     );
     expect(await getRejection(write)).toEqual({
@@ -119,7 +122,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
 
   it('rejects a sale dated before the buy', async () => {
     const write = saveMovement(
-      await createHoldingLedger(),
+      await createHoldingDependencies(),
       buildTrade('crypto_sell', '0.1', '1000', MARCH_1),
     );
     expect(await getRejection(write)).toEqual({
@@ -130,7 +133,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
 
   it('rejects an earlier sale that would break the later one', async () => {
     const write = saveMovement(
-      await createHoldingLedger(),
+      await createHoldingDependencies(),
       buildTrade('crypto_sell', '0.5', '1000'),
     );
     expect(await getRejection(write)).toEqual({
@@ -140,7 +143,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
   });
 
   it('rejects deleting the buy, naming the date of the sale', async () => {
-    const write = deleteMovement(await createHoldingLedger(), buy.id);
+    const write = deleteMovement(await createHoldingDependencies(), buy.id);
     expect(await getRejection(write)).toEqual({
       code: 'holdingOversold',
       date: '2027-03-12',
@@ -148,7 +151,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
   });
 
   it('rejects moving the buy to another asset', async () => {
-    const write = saveMovement(await createHoldingLedger(), {
+    const write = saveMovement(await createHoldingDependencies(), {
       ...buy,
       assetId: 'eth',
     });
@@ -159,7 +162,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
   });
 
   it('recalculates the cost basis for a buy dated before both', async () => {
-    const dependencies = await createHoldingLedger();
+    const dependencies = await createHoldingDependencies();
     await saveMovement(
       dependencies,
       buildTrade('crypto_buy', '1', '3000', MARCH_1),
@@ -169,7 +172,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
 
   it('offers the whole holding when the sale is edited', async () => {
     expect(
-      await loadSellableQuantity(await createHoldingLedger(), {
+      await loadSellableQuantity(await createHoldingDependencies(), {
         ...sale,
         assetId: 'btc',
       }),
@@ -178,7 +181,7 @@ describe('a holding bought on 10 March and partly sold on 12 March', () => {
 });
 
 it('rejects a buy that would make the estimated value inexact', async () => {
-  const dependencies = await createLedger([], {
+  const dependencies = await createDependencies([], {
     assets: [buildAsset({manualPrice: '1000000'})],
   });
   const write = saveMovement(
@@ -191,7 +194,7 @@ it('rejects a buy that would make the estimated value inexact', async () => {
 describe('a balance below zero', () => {
   it('needs confirmation for an outflow', async () => {
     const write = saveMovement(
-      await createLedger(),
+      await createDependencies(),
       buildMovement('expense', 10000_01),
     );
     expect(await getRejection(write)).toEqual({
@@ -201,7 +204,7 @@ describe('a balance below zero', () => {
   });
 
   it('is written once confirmed', async () => {
-    const dependencies = await createLedger();
+    const dependencies = await createDependencies();
     await saveMovement(dependencies, buildMovement('expense', 10050_00), {
       allowNegativeBalance: true,
     });
@@ -210,7 +213,7 @@ describe('a balance below zero', () => {
 
   it('needs confirmation for a deleted income', async () => {
     const income = buildMovement('income', 100_00);
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       income,
       buildMovement('expense', 10040_00),
     ]);
@@ -220,7 +223,7 @@ describe('a balance below zero', () => {
   });
 
   it('needs no confirmation for a write that raises it', async () => {
-    const dependencies = await createLedger([
+    const dependencies = await createDependencies([
       buildMovement('expense', 20000_00),
     ]);
     expect(
@@ -281,7 +284,7 @@ it.each([
     'tradeAmountMismatch',
   ],
 ])('rejects %s', async (_description, movement, field, reason) => {
-  const write = saveMovement(await createLedger(), movement);
+  const write = saveMovement(await createDependencies(), movement);
   expect(await getRejection(write)).toEqual({
     code: 'invalidField',
     field,
@@ -293,7 +296,7 @@ it('lets an imported future movement be edited without changing its date', async
   const movement = buildMovement('income', 1_00, {
     occurredAt: '2030-01-01T12:00:00+01:00',
   });
-  const write = saveMovement(await createLedger([movement]), {
+  const write = saveMovement(await createDependencies([movement]), {
     ...movement,
     amount: 2_00,
   });

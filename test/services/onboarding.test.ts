@@ -10,11 +10,11 @@ const ONBOARDED_WITHOUT_REMINDERS = {
 };
 
 it('turns on 20:00 daily and Monday 09:00 weekly once permitted', async () => {
-  const app = await createTestDependencies({isFirstLaunch: true});
+  const dependencies = await createTestDependencies({isFirstLaunch: true});
 
-  await completeOnboarding(app, WITH_REMINDERS);
+  await completeOnboarding(dependencies, WITH_REMINDERS);
 
-  expect(await loadSettings(app)).toMatchObject({
+  expect(await loadSettings(dependencies)).toMatchObject({
     reminderEnabled: true,
     reminderTime: '20:00',
     weeklyEnabled: true,
@@ -24,29 +24,36 @@ it('turns on 20:00 daily and Monday 09:00 weekly once permitted', async () => {
 });
 
 it('leaves the reminders off when the prompt is denied', async () => {
-  const app = await createTestDependencies({isFirstLaunch: true});
-  app.notifier.promptAnswer = 'denied';
+  const dependencies = await createTestDependencies({isFirstLaunch: true});
+  dependencies.notifier.promptAnswer = 'denied';
 
-  await completeOnboarding(app, WITH_REMINDERS);
+  await completeOnboarding(dependencies, WITH_REMINDERS);
 
-  expect(await loadSettings(app)).toMatchObject(ONBOARDED_WITHOUT_REMINDERS);
+  expect(await loadSettings(dependencies)).toMatchObject(
+    ONBOARDED_WITHOUT_REMINDERS,
+  );
 });
 
 it('completes without reminders when the prompt fails', async () => {
-  const app = await createTestDependencies({isFirstLaunch: true});
+  const dependencies = await createTestDependencies({isFirstLaunch: true});
   jest
-    .spyOn(app.notifier, 'requestPermission')
+    .spyOn(dependencies.notifier, 'requestPermission')
     .mockRejectedValue(new Error('Simulated failure'));
 
-  await completeOnboarding(app, WITH_REMINDERS);
+  await completeOnboarding(dependencies, WITH_REMINDERS);
 
-  expect(await loadSettings(app)).toMatchObject(ONBOARDED_WITHOUT_REMINDERS);
+  expect(await loadSettings(dependencies)).toMatchObject(
+    ONBOARDED_WITHOUT_REMINDERS,
+  );
 });
 
 it('shows no prompt when reminders are declined', async () => {
-  const app = await createTestDependencies({isFirstLaunch: true});
+  const dependencies = await createTestDependencies({isFirstLaunch: true});
 
-  await completeOnboarding(app, {currency: 'EUR', allowReminders: false});
+  await completeOnboarding(dependencies, {
+    currency: 'EUR',
+    allowReminders: false,
+  });
 
-  expect(app.notifier.permission).toBe('undetermined');
+  expect(dependencies.notifier.permission).toBe('undetermined');
 });

@@ -103,7 +103,7 @@ describe.each<[string, Operation]>([
       (callIndex, failingIndex) => callIndex === failingIndex,
     ],
     [
-      'storage stops for good at any call',
+      'every storage call fails from one on',
       (callIndex, failingIndex) => callIndex >= failingIndex,
     ],
   ])(

@@ -17,7 +17,7 @@ import {createTestDependencies} from '../support/testDependencies';
 
 const CURRENT_MONTH = '2027-03';
 
-function createLedger(movements: Movement[], repository?: Repository) {
+function createDependencies(movements: Movement[], repository?: Repository) {
   return createTestDependencies({
     repository,
     ledger: {
@@ -29,7 +29,7 @@ function createLedger(movements: Movement[], repository?: Repository) {
 
 async function loadHistory(movements: Movement[], lastMonth = CURRENT_MONTH) {
   return loadZoneTotalHistory(
-    await createLedger(movements),
+    await createDependencies(movements),
     lastMonth,
     CURRENT_MONTH,
   );
@@ -110,7 +110,7 @@ it('keeps the cost basis of a holding that was later sold out', async () => {
 });
 
 it("ends at the Hub's totals, even with a movement dated next month", async () => {
-  const dependencies = await createLedger(
+  const dependencies = await createDependencies(
     [
       buildMovement('income', 1000_00),
       buildTrade('crypto_buy', '1', '100', {
@@ -131,7 +131,7 @@ it("ends at the Hub's totals, even with a movement dated next month", async () =
 });
 
 it('reads no older trades of an asset that stayed held', async () => {
-  const dependencies = await createLedger([
+  const dependencies = await createDependencies([
     buildTrade('crypto_buy', '2', '100', buildMonthFields('2020-01')),
     buildTrade('crypto_sell', '1', '150', buildMonthFields('2027-01')),
   ]);
@@ -156,12 +156,12 @@ it('reads no older trades of an asset that stayed held', async () => {
   expect(listTrades.mock.calls).toEqual([['btc', '2026-04-01']]);
 });
 
-/** Trades around the turns of 18 months, in offsets that reorder their dates. */
+/** Trades around 18 month boundaries, in offsets that reorder their dates. */
 const tradesArbitrary = fc
   .array(
     fc.record({
       monthsBack: fc.integer({min: 1, max: 18}),
-      isBeforeTurn: fc.boolean(),
+      isBeforeBoundary: fc.boolean(),
       offset: fc.constantFrom('-11:00', '+00:00', '+14:00'),
       quantityChange: fc
         .integer({min: -4, max: 6})
@@ -172,11 +172,11 @@ const tradesArbitrary = fc
   )
   .map(drafts => {
     const timeline = drafts
-      .map(({monthsBack, isBeforeTurn, offset, ...draft}) => {
-        const turn = Date.parse(
+      .map(({monthsBack, isBeforeBoundary, offset, ...draft}) => {
+        const boundary = Date.parse(
           `${addIsoMonths(CURRENT_MONTH, -monthsBack)}-01T00:00:00Z`,
         );
-        const wallClock = new Date(turn - (isBeforeTurn ? 60_000 : 0))
+        const wallClock = new Date(boundary - (isBeforeBoundary ? 60_000 : 0))
           .toISOString()
           .slice(0, 19);
         return {...draft, occurredAt: wallClock + offset};

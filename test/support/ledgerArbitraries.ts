@@ -19,14 +19,14 @@ import {
 import {THEME_PREFERENCES, type Settings} from '@ledger/settings';
 import {buildMovement, buildTrade} from './builders';
 
-const AWKWARD_CHARACTERS = [...'"\\/\n\t\u2028\ufeff\ufffd%_é😀'];
+const SPECIAL_CHARACTERS = [...'"\\/\n\t\u2028\ufeff\ufffd%_é😀'];
 
 function createTextArbitrary(maxLength: number) {
   const character = fc.oneof(
     fc
       .string({unit: 'binary', minLength: 1, maxLength: 1})
       .filter(text => text !== '\0'),
-    fc.constantFrom(...AWKWARD_CHARACTERS),
+    fc.constantFrom(...SPECIAL_CHARACTERS),
   );
   return fc
     .string({unit: character, maxLength, size: 'medium'})
@@ -40,13 +40,13 @@ function createNameArbitrary(maxLength: number) {
 function createDecimalArbitrary(
   minimum: string,
   maximum: string,
-  places: number,
+  decimalPlaces: number,
 ) {
   const toUnits = (value: string) =>
-    BigInt(new Decimal(value).times(`1e${places}`).toFixed());
+    BigInt(new Decimal(value).times(`1e${decimalPlaces}`).toFixed());
   return fc
     .bigInt(toUnits(minimum), toUnits(maximum))
-    .map(units => new Decimal(`${units}e-${places}`).toFixed());
+    .map(units => new Decimal(`${units}e-${decimalPlaces}`).toFixed());
 }
 
 const timestamp = fc
