@@ -21,7 +21,7 @@ import {getMarketValue} from '@ledger/trades';
 export const NOW = '2027-03-14T14:05:00+01:00';
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
 
-let movementCount = 0;
+let lastMovementNumber = 0;
 
 /** The built-in categories. Each one's id is its preset key, such as "salary". */
 export function buildCategories(): Category[] {
@@ -107,9 +107,9 @@ export function buildMovement(
   amount: number,
   fields: Partial<Movement> = {},
 ): Movement {
-  movementCount += 1;
+  lastMovementNumber += 1;
   return {
-    id: `movement-${movementCount}`,
+    id: `movement-${lastMovementNumber}`,
     type,
     amount,
     occurredAt: '2027-03-10T12:00:00+01:00',
