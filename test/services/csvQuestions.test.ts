@@ -214,6 +214,14 @@ describe('a sign that is unusual for its type', () => {
     ]);
   });
 
+  it('is the minus if as many expenses have one as lack one', async () => {
+    const movements = await readMovements(createFile('Expense', '100', '-20'), {
+      oppositeSignMeaning: 'reversal',
+    });
+
+    expect(movements).toEqual(['expense 10000', 'refund 2000']);
+  });
+
   it('can be ignored', async () => {
     const movements = await readMovements(text, {
       oppositeSignMeaning: 'ignored',

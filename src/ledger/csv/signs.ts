@@ -59,10 +59,10 @@ export function inferUnsignedMeaning(
   };
 }
 
-/** Some apps write an expense as -5 and others as 5: the majority tells which. */
+/** Some apps write an expense as -5 and others as 5: the majority tells which, and a tie means 5. */
 export function areExpensesNegative(entries: readonly Entry[]): boolean {
   const expenses = entries.filter(isMarkedExpense);
-  return expenses.filter(isNegative).length * 2 >= expenses.length;
+  return expenses.filter(isNegative).length * 2 > expenses.length;
 }
 
 function hasOppositeSign(entry: Entry, isNegativeUsual: boolean): boolean {
