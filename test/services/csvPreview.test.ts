@@ -31,6 +31,8 @@ describe('skipped rows', () => {
     ['2027-02-28,-5,,Subtotal', 'total'],
     ["2027-03-01,-5,To 'Card',", 'transfer'],
     ['2027-03-01,500,,Opening balance', 'openingBalance'],
+    ['2027-03-01,500,,Balance brought forward', 'openingBalance'],
+    ['2027-03-01,500,,Saldo final', 'total'],
     ['2027-03-01,-$5,,', 'otherCurrency'],
     [',-5,,', 'noDate'],
     ['2027-02-30,-5,,', 'invalidDate'],
@@ -47,6 +49,22 @@ describe('skipped rows', () => {
 
     expect(describeRemarks(plan.skipped)).toEqual([`3 ${reason}`]);
     expect(describeMovements(plan)).toEqual(['expense 100', 'expense 200']);
+  });
+
+  it('skips a dated total whose label is in a column that is not imported', async () => {
+    const plan = await planCsv(
+      'Datum;Was;Ausgabe\n25.02.2027;Kaffee;3,50\n28.02.2027;Summe;3,50',
+    );
+
+    expect(describeRemarks(plan.skipped)).toEqual(['3 total']);
+  });
+
+  it('skips a row whose type is a balance correction', async () => {
+    const plan = await planCsv(
+      'Date,Income/Expense,Amount\n2027-03-01,Income Balance,500',
+    );
+
+    expect(describeRemarks(plan.skipped)).toEqual(['2 transfer']);
   });
 
   it('imports an expense whose category is named Transfer', async () => {
@@ -118,6 +136,22 @@ describe('values', () => {
 
     expect(plan.movements[0]?.note).toBe(note);
   });
+
+  it.each([
+    ['H', 'S'],
+    ['Eingang', 'Ausgang'],
+    ['Depósito', 'Retiro'],
+    ['収入', '支出'],
+  ])(
+    'reads the types %s and %s as income and expense',
+    async (incomeType, expenseType) => {
+      const plan = await planCsv(
+        `Date,Type,Amount\n2027-03-01,${incomeType},9\n2027-03-01,${expenseType},5`,
+      );
+
+      expect(describeMovements(plan)).toEqual(['income 900', 'expense 500']);
+    },
+  );
 
   it('takes the time from its own column', async () => {
     const plan = await planCsv('Date,Time,Amount\n2027-03-01,7:45 PM,-1');

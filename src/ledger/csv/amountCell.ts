@@ -27,9 +27,10 @@ const CELL_PATTERN =
 const MISPLACED_GROUPING_PATTERN = /[\s'’](?!\d{3}(\D|$))/;
 /** Java writes ten million as 1.0E7. */
 const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
-const NEGATIVE_PATTERN = /[-−–—]|\(.*\)|\bdr\b/i;
+/** Japanese accounts write a triangle for minus. */
+const NEGATIVE_PATTERN = /[-−–—▲△]|\(.*\)|\bdr\b/i;
 const POSITIVE_PATTERN = /\+|\bcr\b/i;
-const SIGN_CHARACTERS = /[-−–—+()'\u200b-\u200f]|\b[cd]r\b/gi;
+const SIGN_CHARACTERS = /[-−–—▲△+()'\u200b-\u200f]|\b[cd]r\b/gi;
 
 function readSign(affixes: string): AmountCell['sign'] {
   if (NEGATIVE_PATTERN.test(affixes)) {

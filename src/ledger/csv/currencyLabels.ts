@@ -7,7 +7,7 @@ const DOLLARS_AND_PESOS =
 // prettier-ignore
 const CODES_BY_SYMBOL: Record<string, string> = {
   $: DOLLARS_AND_PESOS, US$: 'USD', CA$: 'CAD', C$: 'CAD NIO', A$: 'AUD', AU$: 'AUD', NZ$: 'NZD', HK$: 'HKD', S$: 'SGD',
-  NT$: 'TWD', MX$: 'MXN', RD$: 'DOP', R$: 'BRL', 'S/': 'PEN', Q: 'GTQ', BS: 'BOB VES', '₡': 'CRC', '₲': 'PYG',
+  NT$: 'TWD', MX$: 'MXN', MN: 'MXN', RD$: 'DOP', R$: 'BRL', 'S/': 'PEN', Q: 'GTQ', BS: 'BOB VES', '₡': 'CRC', '₲': 'PYG',
   '€': 'EUR', EURO: 'EUR', EUROS: 'EUR', '£': 'GBP EGP GIP', FR: 'CHF', KR: 'SEK NOK DKK ISK', ZŁ: 'PLN', KČ: 'CZK', FT: 'HUF',
   LEI: 'RON MDL', '₽': 'RUB', '₴': 'UAH', '₺': 'TRY', TL: 'TRY', '₪': 'ILS', '₦': 'NGN', R: 'ZAR', KSH: 'KES',
   '¥': 'JPY CNY', 円: 'JPY', 元: 'CNY TWD', '₩': 'KRW', '₹': 'INR', RS: 'INR PKR LKR NPR', '৳': 'BDT', '฿': 'THB', '₫': 'VND',

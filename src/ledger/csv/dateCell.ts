@@ -14,7 +14,8 @@ export interface DateCell {
 }
 
 const MAX_CELL_LENGTH = 80;
-const TOKEN_PATTERN = /\d+|[^\d\s.,/'’()\-–年月日º]+/g;
+/** The kanji are the units and weekdays of "2027年3月4日(木)", and separate like dots. */
+const TOKEN_PATTERN = /\d+|[^\d\s.,/'’()（）\-–º年月日火水木金土曜]+/g;
 
 const MONTH_NAMES = [
   'january enero januar janner',

@@ -106,7 +106,11 @@ export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
     }
     const categoryName = readText(getCell('category'));
     const note = readNote(record);
-    const marker = readMarker(getCell('type'), categoryName, note);
+    const marker = readMarker(record, {
+      typeText: getCell('type'),
+      categoryName,
+      note,
+    });
     if (isSkipMarker(marker)) {
       return [skipRow(marker)];
     }

@@ -53,6 +53,7 @@ export function inferDateOrder(
 export function inferColumnSeparator(
   entries: readonly Entry[],
 ): Inference<DecimalSeparator> {
+  // The pattern only saves time: most amounts do not end in three digits.
   const example = entries.find(
     ({amount}) =>
       /[.,].{3}$/.test(amount.numberText) &&

@@ -3,10 +3,17 @@ import type {CsvRecord} from './records';
 import type {SkipReason} from './remarks';
 import {findMarker, type Marker} from './vocabulary';
 
-const MAX_NOTE_MARKER_LENGTH = 20;
+/** A label such as "Total" is short and has no digit, which rules out most cells quickly. */
+const SUMMARY_LABEL_PATTERN = /^\D{1,30}$/;
 
 type SkipMarker = Extract<Marker, SkipReason>;
 export type TypeMarker = Exclude<Marker, SkipMarker>;
+
+interface RowLabels {
+  typeText: string;
+  categoryName: string;
+  note: string;
+}
 
 export function isSkipMarker(marker: Marker | null): marker is SkipMarker {
   return (
@@ -18,19 +25,20 @@ export function isSkipMarker(marker: Marker | null): marker is SkipMarker {
 }
 
 /** "Transfer" does not count here: as a note, it is often a payment to someone. */
-function findNoteMarker(note: string): Marker | null {
-  const marker =
-    note.length <= MAX_NOTE_MARKER_LENGTH ? findMarker(note) : null;
-  return marker === 'total' || marker === 'openingBalance' ? marker : null;
+function findSummaryMarker(texts: readonly string[]): Marker | null {
+  const marker = texts
+    .filter(text => SUMMARY_LABEL_PATTERN.test(text))
+    .map(findMarker)
+    .find(each => each === 'total' || each === 'openingBalance');
+  return marker ?? null;
 }
 
 /** A stated type wins, so that an expense can be in a category named "Transfer". */
 export function createMarkerReader() {
   const getMarker = cacheByKey(findMarker);
   return function readMarker(
-    typeText: string,
-    categoryName: string,
-    note: string,
+    {cells}: CsvRecord,
+    {typeText, categoryName, note}: RowLabels,
   ): Marker | null {
     const typeMarker = getMarker(typeText);
     if (
@@ -40,8 +48,11 @@ export function createMarkerReader() {
     ) {
       return typeMarker;
     }
+    // Without a note, "Total" may stand in a column that is not imported.
     const labelMarker =
-      categoryName === '' ? findNoteMarker(note) : getMarker(categoryName);
+      categoryName === ''
+        ? findSummaryMarker(note === '' ? cells : [note])
+        : getMarker(categoryName);
     return isSkipMarker(labelMarker) ? labelMarker : typeMarker;
   };
 }
