@@ -1,8 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import type {TonedIcon} from '@constants/icons';
-import {getTint} from '@constants/themes';
-import {RADIUS, SIZE} from '@constants/tokens';
-import {useTheme} from '@context/theme';
+import {SIZE} from '@constants/tokens';
+import {BadgeFrame} from './BadgeFrame';
 import {Icon} from './Icon';
 
 export function IconBadge({
@@ -10,23 +8,9 @@ export function IconBadge({
   tone,
   size = SIZE.badge,
 }: TonedIcon & {size?: number}) {
-  const theme = useTheme();
   return (
-    <View
-      style={[
-        styles.badge,
-        {
-          width: size,
-          height: size,
-          borderRadius: (RADIUS.badge * size) / SIZE.badge,
-          backgroundColor: getTint(theme, tone),
-        },
-      ]}>
+    <BadgeFrame tone={tone} size={size}>
       <Icon name={icon} color={tone} size={Math.round(size / 2)} />
-    </View>
+    </BadgeFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {alignItems: 'center', justifyContent: 'center'},
-});

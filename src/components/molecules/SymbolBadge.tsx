@@ -1,9 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
-import {getTint} from '@constants/themes';
-import {RADIUS, SIZE, SPACING} from '@constants/tokens';
-import {useTheme} from '@context/theme';
+import {SIZE, SPACING} from '@constants/tokens';
 import {AppText} from '../atoms/AppText';
+import {BadgeFrame} from '../atoms/BadgeFrame';
 import {FitToWidth} from '../atoms/FitToWidth';
 import {IconBadge} from '../atoms/IconBadge';
 
@@ -17,22 +16,11 @@ interface SymbolBadgeProps {
 
 /** An asset's badge. Decorative: the text beside it has the whole symbol. */
 export function SymbolBadge({symbol, size = SIZE.badge}: SymbolBadgeProps) {
-  const theme = useTheme();
   if (symbol === '') {
     return <IconBadge {...MOVEMENT_TYPE_ICONS.crypto_buy} size={size} />;
   }
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.badge,
-        {
-          width: size,
-          height: size,
-          borderRadius: (RADIUS.badge * size) / SIZE.badge,
-          backgroundColor: getTint(theme, 'crypto'),
-        },
-      ]}>
+    <BadgeFrame aria-hidden tone="crypto" size={size} style={styles.badge}>
       <FitToWidth align="center">
         <AppText
           variant={size > SIZE.badge ? 'strong' : 'captionStrong'}
@@ -41,10 +29,10 @@ export function SymbolBadge({symbol, size = SIZE.badge}: SymbolBadgeProps) {
           {symbol.slice(0, MAX_CHARACTER_COUNT)}
         </AppText>
       </FitToWidth>
-    </View>
+    </BadgeFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {justifyContent: 'center', paddingHorizontal: SPACING.tiny},
+  badge: {paddingHorizontal: SPACING.tiny},
 });

@@ -3,15 +3,10 @@ import {Amount} from '@components/atoms/Amount';
 import {AppText} from '@components/atoms/AppText';
 import {Card} from '@components/atoms/Card';
 import {Figure, FigureRow} from '@components/molecules/Figure';
+import {getGainColor} from '@components/molecules/gainContent';
 import type {Hundredths} from '@ledger/money';
 
-const OUTCOME_COLORS = {
-  gain: 'positive',
-  loss: 'negative',
-  even: 'text',
-} as const;
-
-function getOutcome(gain: Hundredths): keyof typeof OUTCOME_COLORS {
+function getOutcome(gain: Hundredths): 'gain' | 'loss' | 'even' {
   if (gain === 0) {
     return 'even';
   }
@@ -47,7 +42,7 @@ export function ClosingResult({total, gain}: ClosingResultProps) {
               variant="figure"
               signMode="always"
               value={gain}
-              color={OUTCOME_COLORS[getOutcome(gain)]}
+              color={getGainColor(gain)}
             />
           </Figure>
         )}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '@components/atoms/Chip';
+import {ChipGroup} from '@components/molecules/ChipGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {DIRECTION_CATEGORY_ICONS} from '@constants/icons';
 import {SPACING} from '@constants/tokens';
@@ -17,7 +18,7 @@ export function CategoryField({value, onChange}: CategoryFieldProps) {
   return (
     <View style={styles.field}>
       <SectionHeader variant="label" title={label} />
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <ChipGroup role="radiogroup" label={label}>
         {DIRECTION_CATEGORIES.map(category => (
           <Chip
             key={category}
@@ -29,12 +30,11 @@ export function CategoryField({value, onChange}: CategoryFieldProps) {
             onPress={() => onChange(category)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: {gap: SPACING.tiny},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small},
 });

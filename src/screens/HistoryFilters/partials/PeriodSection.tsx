@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '@components/atoms/Chip';
+import {ChipGroup} from '@components/molecules/ChipGroup';
 import {useToday} from '@context/today';
 import {usePresetRanges} from '@hooks/usePresetRanges';
 import type {DateRange} from '@ledger/periods';
 import {findRangePreset, RANGE_PRESETS} from '@ledger/rangePresets';
-import {ChipGroup} from './ChipGroup';
 import {CustomRangeFields} from './CustomRangeFields';
 import {FilterSection} from './FilterSection';
 

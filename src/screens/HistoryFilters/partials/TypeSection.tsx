@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '@components/atoms/Chip';
+import {ChipGroup} from '@components/molecules/ChipGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
 import {SPACING} from '@constants/tokens';
@@ -10,7 +11,6 @@ import {
   ZONES,
   type MovementType,
 } from '@ledger/movementTypes';
-import {ChipGroup} from './ChipGroup';
 import {FilterSection} from './FilterSection';
 
 const TYPE_GROUPS = ZONES.map(zone => ({
