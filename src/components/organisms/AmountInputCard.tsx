@@ -13,7 +13,7 @@ import {FieldError} from '../molecules/FieldError';
 const CHARACTER_WIDTH_RATIO = 0.62;
 const MIN_FONT_SIZE = 18;
 
-interface AmountInputCardProps {
+export interface AmountInputCardProps {
   label: string;
   hint?: string;
   value: string;

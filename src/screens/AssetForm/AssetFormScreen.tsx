@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {Notice} from '@components/molecules/Notice';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import type {RootScreenProps} from '@navigation/routes';
@@ -44,9 +43,7 @@ export function AssetFormScreen({route}: RootScreenProps<'AssetForm'>) {
         />
         {isNew && <Notice kind="info" message={t('crypto.form.hint')} />}
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitAsset} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitAsset} />
     </ScreenLayout>
   );
 }

@@ -1,12 +1,11 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '@components/atoms/Button';
 import {IconBadge} from '@components/atoms/IconBadge';
 import {IconButton} from '@components/atoms/IconButton';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {getCategoryIcon} from '@constants/icons';
@@ -68,9 +67,7 @@ export function CategoryFormScreen({
           onChange={iconField.onChange}
         />
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitCategory} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitCategory} />
     </ScreenLayout>
   );
 }

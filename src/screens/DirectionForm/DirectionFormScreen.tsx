@@ -2,9 +2,8 @@ import {useRef} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {useScrollAboveKeyboard} from '@hooks/useScrollAboveKeyboard';
@@ -65,9 +64,7 @@ export function DirectionFormScreen({
           {...focusHandlers}
         />
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitDirection} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitDirection} />
     </ScreenLayout>
   );
 }

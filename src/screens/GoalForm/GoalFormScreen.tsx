@@ -1,10 +1,9 @@
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {Notice} from '@components/molecules/Notice';
-import {AmountInputCard} from '@components/organisms/AmountInputCard';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {FormAmountField} from '@components/organisms/FormAmountField';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {useFormatter} from '@context/formatter';
@@ -34,18 +33,10 @@ export function GoalFormScreen({route: {params}}: RootScreenProps<'GoalForm'>) {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('target')}
         />
-        <Controller
+        <FormAmountField
           control={form.control}
           name="target"
-          render={({field, fieldState}) => (
-            <AmountInputCard
-              ref={field.ref}
-              label={t('savings.form.target')}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={t('savings.form.target')}
         />
         <Controller
           control={form.control}
@@ -74,9 +65,7 @@ export function GoalFormScreen({route: {params}}: RootScreenProps<'GoalForm'>) {
           )}
         />
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitGoal} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitGoal} />
     </ScreenLayout>
   );
 }

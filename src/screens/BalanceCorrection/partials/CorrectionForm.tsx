@@ -1,11 +1,9 @@
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/atoms/Button';
 import {Notice} from '@components/molecules/Notice';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
-import {AmountInputCard} from '@components/organisms/AmountInputCard';
 import {DateAndNoteFields} from '@components/organisms/DateAndNoteFields';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {FormAmountField} from '@components/organisms/FormAmountField';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {useFormatter} from '@context/formatter';
 import {useCorrectionForm, type CorrectionContext} from '../useCorrectionForm';
@@ -15,10 +13,6 @@ export function CorrectionForm(context: CorrectionContext) {
   const {formatAmount} = useFormatter();
   const {form, sign, setSign, difference, saveError, submitCorrection} =
     useCorrectionForm(context);
-  const {field, fieldState} = useController({
-    control: form.control,
-    name: 'actualBalance',
-  });
 
   return (
     <>
@@ -32,8 +26,9 @@ export function CorrectionForm(context: CorrectionContext) {
           value={sign}
           onChange={setSign}
         />
-        <AmountInputCard
-          ref={field.ref}
+        <FormAmountField
+          control={form.control}
+          name="actualBalance"
           autoFocus
           label={t('entry.correction.actualBalance')}
           hint={
@@ -44,9 +39,6 @@ export function CorrectionForm(context: CorrectionContext) {
                 })
           }
           isNegative={sign < 0}
-          value={field.value}
-          onChangeText={field.onChange}
-          error={fieldState.error?.message}
         />
         <DateAndNoteFields control={form.control} />
         <Notice
@@ -60,9 +52,7 @@ export function CorrectionForm(context: CorrectionContext) {
           }
         />
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitCorrection} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitCorrection} />
     </>
   );
 }

@@ -1,12 +1,11 @@
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/atoms/Button';
 import {Notice} from '@components/molecules/Notice';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {AmountInputCard} from '@components/organisms/AmountInputCard';
 import {CategoryTiles} from '@components/organisms/CategoryTiles';
 import {DateAndNoteFields} from '@components/organisms/DateAndNoteFields';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {FormAmountField} from '@components/organisms/FormAmountField';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {useFormatter} from '@context/formatter';
 import type {Direction} from '@ledger/entities';
@@ -40,19 +39,11 @@ export function ClosingForm({direction, sums}: ClosingFormProps) {
             })}
           />
         )}
-        <Controller
+        <FormAmountField
           control={form.control}
           name="received"
-          render={({field, fieldState}) => (
-            <AmountInputCard
-              ref={field.ref}
-              autoFocus
-              label={t('investments.closing.received')}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          autoFocus
+          label={t('investments.closing.received')}
         />
         <ClosingResult total={total} gain={gain} />
         {categoryChoice && (
@@ -82,9 +73,7 @@ export function ClosingForm({direction, sums}: ClosingFormProps) {
           message={t('investments.closing.explanation', {name: direction.name})}
         />
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitClosing} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitClosing} />
     </>
   );
 }

@@ -1,11 +1,10 @@
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/atoms/Button';
 import {IconButton} from '@components/atoms/IconButton';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {CategoryTiles} from '@components/organisms/CategoryTiles';
 import {DateAndNoteFields} from '@components/organisms/DateAndNoteFields';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {isTradeType, MOVEMENT_RULES} from '@ledger/movementTypes';
@@ -96,9 +95,7 @@ export function EntryForm({context, params}: EntryFormProps) {
         <OpeningSwitch type={type} onChange={entry.changeType} />
         {storedMovement && <FollowUpActions movement={storedMovement} />}
       </ScreenScroll>
-      <ScreenFooter error={entry.saveError}>
-        <Button label={t('common.save')} onPress={entry.submitEntry} />
-      </ScreenFooter>
+      <SaveFooter error={entry.saveError} onSave={entry.submitEntry} />
     </ScreenLayout>
   );
 }

@@ -1,13 +1,12 @@
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '@components/atoms/Button';
 import {Chip} from '@components/atoms/Chip';
 import {Notice} from '@components/molecules/Notice';
-import {AmountInputCard} from '@components/organisms/AmountInputCard';
 import {CategoryTiles} from '@components/organisms/CategoryTiles';
 import {DateAndNoteFields} from '@components/organisms/DateAndNoteFields';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {FormAmountField} from '@components/organisms/FormAmountField';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import {getGoalTone} from '@constants/goalColors';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
@@ -39,20 +38,12 @@ export function SpendingForm({goal, sums}: SpendingFormProps) {
   return (
     <>
       <ScreenScroll>
-        <Controller
+        <FormAmountField
           control={form.control}
           name="amount"
-          render={({field, fieldState}) => (
-            <AmountInputCard
-              ref={field.ref}
-              autoFocus
-              label={t('common.amount')}
-              hint={hint}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          autoFocus
+          label={t('common.amount')}
+          hint={hint}
         />
         <View style={styles.shortcut}>
           <Chip
@@ -82,9 +73,7 @@ export function SpendingForm({goal, sums}: SpendingFormProps) {
           message={t('savings.spending.explanation', {name: goal.name})}
         />
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitSpending} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitSpending} />
     </>
   );
 }

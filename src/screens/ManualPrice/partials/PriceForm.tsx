@@ -1,11 +1,10 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {ListRow} from '@components/molecules/ListRow';
 import {Notice} from '@components/molecules/Notice';
-import {AmountInputCard} from '@components/organisms/AmountInputCard';
-import {ScreenFooter} from '@components/templates/ScreenFooter';
+import {FormAmountField} from '@components/organisms/FormAmountField';
+import {SaveFooter} from '@components/templates/SaveFooter';
 import {ScreenScroll} from '@components/templates/ScreenScroll';
 import type {AssetSummary} from '@ledger/portfolio';
 import {usePriceForm} from '../usePriceForm';
@@ -16,22 +15,19 @@ export function PriceForm({summary}: {summary: AssetSummary}) {
   const {t} = useTranslation();
   const {form, estimate, saveError, submitPrice, removePrice} =
     usePriceForm(summary);
-  const price = useController({control: form.control, name: 'manualPrice'});
   const date = useController({control: form.control, name: 'manualPriceAt'});
   const {asset, status} = summary;
 
   return (
     <>
       <ScreenScroll>
-        <AmountInputCard
-          ref={price.field.ref}
+        <FormAmountField
+          control={form.control}
+          name="manualPrice"
           autoFocus
           selectTextOnFocus
           label={t('entry.unitPrice')}
           hint={t('crypto.price.unitHint', {symbol: asset.symbol})}
-          value={price.field.value}
-          onChangeText={price.field.onChange}
-          error={price.fieldState.error?.message}
         />
         <PriceDateField
           value={date.field.value}
@@ -54,9 +50,7 @@ export function PriceForm({summary}: {summary: AssetSummary}) {
           </Card>
         )}
       </ScreenScroll>
-      <ScreenFooter error={saveError}>
-        <Button label={t('common.save')} onPress={submitPrice} />
-      </ScreenFooter>
+      <SaveFooter error={saveError} onSave={submitPrice} />
     </>
   );
 }
