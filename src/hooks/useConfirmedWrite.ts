@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {useDialog} from '@components/organisms/DialogProvider';
 import {getViolation} from '@ledger/errors';
 import type {ServiceDependencies} from '@services/dependencies';
 import type {WriteOptions} from '@services/movementInvariants';
+import {useConfirmation} from './useConfirmation';
 import {useErrorMessages} from './useErrorMessages';
 import {useLedgerWrite} from './useLedgerWrite';
 
@@ -18,7 +18,7 @@ export type ConfirmableOperation<Result> = (
 export function useConfirmedWrite() {
   const {t} = useTranslation();
   const runWrite = useLedgerWrite();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const {describeWriteError} = useErrorMessages();
 
   return async function runConfirmedWrite<Result>(
@@ -33,10 +33,10 @@ export function useConfirmedWrite() {
       if (getViolation(error)?.code !== 'negativeBalance') {
         throw error;
       }
-      const isConfirmed = await showDialog({
+      const isConfirmed = await requestConfirmation({
         title: describeWriteError(error),
         message: t('errors.negativeBalanceHint'),
-        actions: [{value: true, label: t('common.continue')}],
+        confirmLabel: t('common.continue'),
       });
       return isConfirmed ? attemptWrite({allowNegativeBalance: true}) : null;
     }

@@ -9,6 +9,7 @@ import {
   type ContainerReference,
   type DeletionImpact,
 } from '@services/containers';
+import {useConfirmation} from './useConfirmation';
 import {useConfirmedWrite} from './useConfirmedWrite';
 import {useErrorMessages} from './useErrorMessages';
 
@@ -30,6 +31,7 @@ export function useContainerDeletion(
   const {describeWriteError} = useErrorMessages();
   const appDependencies = useDependencies();
   const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const runConfirmedWrite = useConfirmedWrite();
 
   function describeBalance({balanceChange, balanceAfter}: DeletionImpact) {
@@ -62,7 +64,7 @@ export function useContainerDeletion(
   function confirmDeletion(impact: DeletionImpact) {
     const count = impact.movementCount;
     const warning = t('containers.deletion.irreversible');
-    return showDialog({
+    return requestConfirmation({
       title:
         count === 0
           ? t('containers.deletion.title', {name})
@@ -71,13 +73,8 @@ export function useContainerDeletion(
         count === 0
           ? warning
           : `${describeBalance(impact)} ${t('containers.deletion.cashFlowStays')} ${warning}`,
-      actions: [
-        {
-          value: true,
-          label: t(`containers.${kind}.delete`),
-          variant: 'destructive',
-        },
-      ],
+      confirmLabel: t(`containers.${kind}.delete`),
+      isDestructive: true,
     });
   }
 

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDialog} from '@components/organisms/DialogProvider';
+import {useConfirmation} from './useConfirmation';
 import {useExitLock} from './useExitLock';
 
 /**
@@ -11,23 +11,18 @@ import {useExitLock} from './useExitLock';
 export function useDiscardGuard(hasUnsavedInput: boolean, isSaving: boolean) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const [exit, setExit] = useState<{navigate(): void} | null>(null);
 
   useExitLock(isSaving && exit === null);
   usePreventRemove(
     hasUnsavedInput && !isSaving && exit === null,
     async ({data}) => {
-      const shouldDiscard = await showDialog({
+      const shouldDiscard = await requestConfirmation({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
-        actions: [
-          {
-            value: true,
-            label: t('common.discard.confirm'),
-            variant: 'destructive',
-          },
-        ],
+        confirmLabel: t('common.discard.confirm'),
+        isDestructive: true,
         cancelLabel: t('common.discard.cancel'),
       });
       if (shouldDiscard) {

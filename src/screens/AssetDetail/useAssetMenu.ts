@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDialog} from '@components/organisms/DialogProvider';
+import {useConfirmation} from '@hooks/useConfirmation';
 import {useLedgerAction} from '@hooks/useLedgerAction';
 import type {AssetSummary} from '@ledger/portfolio';
 import {deleteAsset} from '@services/assets';
@@ -10,6 +11,7 @@ export function useAssetMenu() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const runAction = useLedgerAction();
 
   async function requestDeletion({asset, tradeCount}: AssetSummary) {
@@ -23,16 +25,11 @@ export function useAssetMenu() {
       });
       return;
     }
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('crypto.deletion.title', {symbol}),
       message: t('crypto.deletion.message'),
-      actions: [
-        {
-          value: true,
-          label: t('crypto.deletion.confirm'),
-          variant: 'destructive',
-        },
-      ],
+      confirmLabel: t('crypto.deletion.confirm'),
+      isDestructive: true,
     });
     if (isConfirmed) {
       await runAction(

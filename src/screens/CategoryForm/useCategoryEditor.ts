@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDialog} from '@components/organisms/DialogProvider';
 import {useCatalog} from '@context/catalog';
+import {useConfirmation} from '@hooks/useConfirmation';
 import {useLedgerForm} from '@hooks/useLedgerForm';
 import {useRecordId} from '@hooks/useRecordId';
 import {isLastActiveCategory} from '@ledger/categories';
@@ -18,6 +19,7 @@ export function useCategoryEditor({
   const {t} = useTranslation();
   const {categories} = useCatalog();
   const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const id = useRecordId(categoryId);
   const stored = categories.find(category => category.id === categoryId);
   const {form, commit, saveError} = useLedgerForm({
@@ -46,12 +48,12 @@ export function useCategoryEditor({
       return;
     }
     const explanation = t('settings.categories.archiveMessage');
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('settings.categories.archiveTitle', {name: stored?.name}),
       message: form.formState.isDirty
         ? `${explanation} ${t('settings.categories.unsavedChanges')}`
         : explanation,
-      actions: [{value: true, label: t('common.archive')}],
+      confirmLabel: t('common.archive'),
     });
     if (isConfirmed) {
       await commit({

@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
-import {useDialog} from '@components/organisms/DialogProvider';
+import {useConfirmation} from '@hooks/useConfirmation';
 import {useErrorMessages} from '@hooks/useErrorMessages';
 import {useLedgerWrite} from '@hooks/useLedgerWrite';
 import type {Direction} from '@ledger/entities';
@@ -17,7 +17,7 @@ export function useDirectionNotes({id, notes: storedNotes}: Direction) {
   const {t} = useTranslation();
   const {describeWriteError} = useErrorMessages();
   const navigation = useNavigation();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const runWrite = useLedgerWrite();
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -73,16 +73,11 @@ export function useDirectionNotes({id, notes: storedNotes}: Direction) {
   );
 
   function confirmDiscard(message: string) {
-    return showDialog({
+    return requestConfirmation({
       title: t('investments.notes.unsavedTitle'),
       message,
-      actions: [
-        {
-          value: true,
-          label: t('investments.notes.discard'),
-          variant: 'destructive',
-        },
-      ],
+      confirmLabel: t('investments.notes.discard'),
+      isDestructive: true,
       cancelLabel: t('common.discard.cancel'),
     });
   }

@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDialog} from '@components/organisms/DialogProvider';
 import {useCatalog} from '@context/catalog';
 import {useDependencies} from '@context/dependencies';
 import {useFormatter} from '@context/formatter';
+import {useConfirmation} from '@hooks/useConfirmation';
 import {useLedgerForm} from '@hooks/useLedgerForm';
 import {useRecordId} from '@hooks/useRecordId';
 import {toOccurredAt} from '@ledger/dates';
@@ -27,7 +27,7 @@ export function useEntryForm(
   const {clock} = useDependencies();
   const catalog = useCatalog();
   const formatter = useFormatter();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const id = useRecordId(storedMovement?.id);
   const [initial] = useState(
     () =>
@@ -96,16 +96,11 @@ export function useEntryForm(
   );
 
   async function deleteEntry() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('entry.deletion.title'),
       message: t('entry.deletion.message'),
-      actions: [
-        {
-          value: true,
-          label: t('entry.deletion.confirm'),
-          variant: 'destructive',
-        },
-      ],
+      confirmLabel: t('entry.deletion.confirm'),
+      isDestructive: true,
     });
     if (isConfirmed) {
       await commit({

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {useDialog} from '@components/organisms/DialogProvider';
 import {useCatalog} from '@context/catalog';
 import {useDependencies} from '@context/dependencies';
 import {useFormatter} from '@context/formatter';
+import {useConfirmation} from '@hooks/useConfirmation';
 import {useLedgerForm} from '@hooks/useLedgerForm';
 import {useLedgerWrite} from '@hooks/useLedgerWrite';
 import {findPresetCategory} from '@ledger/categories';
@@ -20,7 +20,7 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
   const {clock} = useDependencies();
   const {numberStyle, toAmountInputText} = useFormatter();
   const {categories} = useCatalog();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const runWrite = useLedgerWrite();
   const {form, commit, saveError} = useLedgerForm({
     schema: z.object({
@@ -50,10 +50,10 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
 
   /** A failure asks again, since a toast would lie under this modal on iOS. */
   async function offerArchive(message: string): Promise<void> {
-    const shouldArchive = await showDialog({
+    const shouldArchive = await requestConfirmation({
       title: t('savings.spending.emptiedTitle', {name: goal.name}),
       message,
-      actions: [{value: true, label: t('savings.spending.archive')}],
+      confirmLabel: t('savings.spending.archive'),
       cancelLabel: t('savings.spending.keep'),
     });
     if (shouldArchive) {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {useDialog} from '@components/organisms/DialogProvider';
 import {useDependencies} from '@context/dependencies';
 import {useFormatter} from '@context/formatter';
 import {useSettings} from '@context/settings';
+import {useConfirmation} from '@hooks/useConfirmation';
 import {createNumberFormatter} from '@i18n/numberFormatter';
 import {useSettingsUpdate} from './useSettingsUpdate';
 
@@ -14,7 +14,7 @@ export function useCurrencyChange() {
   const {locale} = useDependencies();
   const {formatAmount} = useFormatter();
   const settings = useSettings();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const changeSettings = useSettingsUpdate();
 
   return async function changeCurrency(currency: string): Promise<void> {
@@ -22,13 +22,13 @@ export function useCurrencyChange() {
       return;
     }
     const newFormatter = createNumberFormatter(locale, currency);
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('settings.currencyChange.title', {currency}),
       message: t('settings.currencyChange.message', {
         before: formatAmount(EXAMPLE_AMOUNT),
         after: newFormatter.formatAmount(EXAMPLE_AMOUNT),
       }),
-      actions: [{value: true, label: t('settings.currencyChange.confirm')}],
+      confirmLabel: t('settings.currencyChange.confirm'),
     });
     if (isConfirmed) {
       await changeSettings({currency});
