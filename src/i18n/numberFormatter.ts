@@ -84,6 +84,11 @@ export function createNumberFormatter(locale: DeviceLocale, currency: string) {
     return formatPrice(value.toFixed(Math.max(places, 2)));
   }
 
+  /** Such as "0.5 BTC". */
+  function formatHolding(quantity: DecimalString, symbol: string): string {
+    return `${formatDigits(quantity)} ${symbol}`;
+  }
+
   function formatPercent(percent: number | string): string {
     const text = String(percent);
     const sign = text.startsWith('-') ? MINUS_SIGN : '';
@@ -111,6 +116,7 @@ export function createNumberFormatter(locale: DeviceLocale, currency: string) {
     formatPrice,
     formatRoundedPrice,
     formatQuantity: formatDigits,
+    formatHolding,
     formatPercent,
     toInputText,
     toAmountInputText,

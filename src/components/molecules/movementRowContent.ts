@@ -86,8 +86,7 @@ export function getDetailRowContent(
   const price =
     unitPrice && t('ledger.atPrice', {price: formatter.formatPrice(unitPrice)});
   const subject =
-    quantity &&
-    `${formatter.formatQuantity(quantity)} ${getName(movement, catalog)}`;
+    quantity && formatter.formatHolding(quantity, getName(movement, catalog));
   const effect = getReferenceEffect(movement);
   const {icon, tone} = MOVEMENT_TYPE_ICONS[type];
   return {

@@ -7,6 +7,7 @@ import type {MovementSum} from '@ledger/totals';
 import {CategoryTile, TILE_SPACING} from '../molecules/CategoryTile';
 import {FieldError} from '../molecules/FieldError';
 import {OptionPicker} from './OptionPicker';
+import {toCategoryOption} from './referenceOptions';
 
 /** With the tile that opens the full list, two rows of four. */
 const TILE_COUNT = 7;
@@ -50,11 +51,7 @@ export function CategoryTiles({
         ))}
         <OptionPicker
           title={t('ledger.references.category')}
-          options={categories.map(category => ({
-            value: category.id,
-            label: category.name,
-            badge: getCategoryIcon(category.icon),
-          }))}
+          options={categories.map(toCategoryOption)}
           value={value}
           onChange={onChange}>
           {openPicker => (

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {TonedIcon} from '@constants/icons';
@@ -10,10 +10,10 @@ import {toSearchKey} from '@ledger/text';
 import {AppText} from '../atoms/AppText';
 import {Icon} from '../atoms/Icon';
 import {IconBadge} from '../atoms/IconBadge';
-import {IconButton} from '../atoms/IconButton';
 import {useBottomInset} from '../atoms/useBottomInset';
 import {useIsVoiceOverEnabled} from '../atoms/useIsVoiceOverEnabled';
 import {ListRow} from '../molecules/ListRow';
+import {PickerHeader} from '../molecules/PickerHeader';
 import {SearchField} from '../molecules/SearchField';
 import {useDialog} from './DialogProvider';
 
@@ -109,17 +109,7 @@ export function OptionPicker({
   }
 
   const header = (
-    <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="header" style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton
-          label={t('common.close')}
-          icon="close"
-          onPress={() => dropdownRef.current?.close()}
-        />
-      </View>
+    <PickerHeader title={title} onClose={() => dropdownRef.current?.close()}>
       {isSearchable && (
         <SearchField
           label={t('common.search')}
@@ -127,7 +117,7 @@ export function OptionPicker({
           onChangeText={setSearchText}
         />
       )}
-    </View>
+    </PickerHeader>
   );
 
   return (
@@ -204,12 +194,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  header: {
-    padding: SPACING.gutter,
-    paddingBottom: SPACING.small,
-    gap: SPACING.gap,
-  },
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gap},
-  title: {flex: 1},
   empty: {padding: SPACING.section},
 });

@@ -6,12 +6,12 @@ import type {AssetSummary} from '@ledger/portfolio';
 
 export function toHoldingFigures(
   {asset, position, averagePrice}: AssetSummary,
-  {formatQuantity, formatRoundedPrice}: Formatter,
+  {formatHolding, formatRoundedPrice}: Formatter,
   t: TFunction,
 ): {label: string; text: string}[] {
   const quantity = {
     label: t('crypto.detail.quantity'),
-    text: `${formatQuantity(position.quantity)} ${asset.symbol}`,
+    text: formatHolding(position.quantity, asset.symbol),
   };
   return averagePrice === null
     ? [quantity]

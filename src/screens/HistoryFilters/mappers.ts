@@ -1,11 +1,11 @@
 import type {TFunction} from 'i18next';
 import type {PickerOption} from '@components/organisms/OptionPicker';
-import {getGoalTone} from '@constants/goalColors';
 import {
-  DIRECTION_CATEGORY_ICONS,
-  getCategoryIcon,
-  MOVEMENT_TYPE_ICONS,
-} from '@constants/icons';
+  toAssetOption,
+  toCategoryOption,
+  toDirectionOption,
+  toGoalOption,
+} from '@components/organisms/referenceOptions';
 import type {Catalog} from '@ledger/entities';
 import type {ReferenceKind} from '@ledger/movementTypes';
 
@@ -42,11 +42,9 @@ export function toCategoryOptions(
   ];
   return arrangeOptions(
     expenseCategoriesFirst.map(category => ({
+      ...toCategoryOption(category),
       kind: 'category',
-      value: category.id,
-      label: category.name,
       subtitle: t(`ledger.types.${category.kind}`),
-      badge: getCategoryIcon(category.icon),
       isArchived: category.archived,
     })),
     t,
@@ -58,30 +56,21 @@ export function toContainerOptions(
   t: TFunction,
 ): ReferenceOption[] {
   const goalOptions = goals.map<ReferenceOption>(goal => ({
+    ...toGoalOption(goal),
     kind: 'goal',
-    value: goal.id,
-    label: goal.name,
     subtitle: t('ledger.references.goal'),
-    badge: {...MOVEMENT_TYPE_ICONS.save_in, tone: getGoalTone(goal.color)},
     isArchived: goal.archived,
   }));
   const assetOptions = assets.map<ReferenceOption>(asset => ({
+    ...toAssetOption(asset),
     kind: 'asset',
-    value: asset.id,
-    label: `${asset.symbol} · ${asset.name}`,
     subtitle: t('ledger.references.asset'),
-    badge: MOVEMENT_TYPE_ICONS.crypto_buy,
     isArchived: false,
   }));
   const directionOptions = directions.map<ReferenceOption>(direction => ({
+    ...toDirectionOption(direction),
     kind: 'direction',
-    value: direction.id,
-    label: direction.name,
     subtitle: t('ledger.references.direction'),
-    badge: {
-      ...MOVEMENT_TYPE_ICONS.invest_in,
-      icon: DIRECTION_CATEGORY_ICONS[direction.category],
-    },
     isArchived: direction.archived,
   }));
   return arrangeOptions(

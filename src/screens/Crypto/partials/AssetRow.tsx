@@ -15,12 +15,12 @@ import type {AssetSummary} from '@ledger/portfolio';
 export function AssetRow({summary}: {summary: AssetSummary}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatAmount, formatQuantity, formatRoundedPrice} = useFormatter();
+  const {formatAmount, formatHolding, formatRoundedPrice} = useFormatter();
   const {asset, position, averagePrice} = summary;
   const result = summary.status === 'soldOut' ? summary.overallResult : null;
   const amount = result ?? summary.costBasis;
   const signMode = result === null ? 'negative' : 'always';
-  const holding = `${formatQuantity(position.quantity)} ${asset.symbol}`;
+  const holding = formatHolding(position.quantity, asset.symbol);
   const average =
     averagePrice &&
     t('crypto.list.average', {price: formatRoundedPrice(averagePrice)});

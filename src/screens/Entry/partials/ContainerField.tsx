@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {ValueField} from '@components/molecules/ValueField';
+import {OptionPicker} from '@components/organisms/OptionPicker';
 import {
-  OptionPicker,
-  type PickerOption,
-} from '@components/organisms/OptionPicker';
-import {getGoalTone} from '@constants/goalColors';
-import {DIRECTION_CATEGORY_ICONS, MOVEMENT_TYPE_ICONS} from '@constants/icons';
+  toAssetOption,
+  toDirectionOption,
+  toGoalOption,
+} from '@components/organisms/referenceOptions';
 import {useFormatter} from '@context/formatter';
-import type {Catalog} from '@ledger/entities';
+import type {Catalog, CryptoAsset} from '@ledger/entities';
 import {EMPTY_POSITION} from '@ledger/holdings';
 import {getReferenceTotal} from '@ledger/totals';
 import type {EntryContext} from '@services/movementLoaders';
@@ -41,34 +41,30 @@ export function ContainerField({
 }: ContainerFieldProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatAmount, formatQuantity} = useFormatter();
+  const {formatAmount, formatHolding} = useFormatter();
 
   function describeTotal({id, archived}: {id: string; archived: boolean}) {
     const total = formatAmount(getReferenceTotal(context.sums, id));
     return archived ? t('entry.archivedTotal', {total}) : total;
   }
 
-  const options: PickerOption[] = [
+  function describeHolding({id, symbol}: CryptoAsset) {
+    const {quantity} = context.positions.get(id) ?? EMPTY_POSITION;
+    return formatHolding(quantity, symbol);
+  }
+
+  const options = [
     ...catalog.goals.map(goal => ({
-      value: goal.id,
-      label: goal.name,
+      ...toGoalOption(goal),
       subtitle: describeTotal(goal),
-      badge: {...MOVEMENT_TYPE_ICONS.save_in, tone: getGoalTone(goal.color)},
     })),
-    ...catalog.assets.map(({id, symbol, name}) => ({
-      value: id,
-      label: `${symbol} · ${name}`,
-      subtitle: `${formatQuantity((context.positions.get(id) ?? EMPTY_POSITION).quantity)} ${symbol}`,
-      badge: MOVEMENT_TYPE_ICONS.crypto_buy,
+    ...catalog.assets.map(asset => ({
+      ...toAssetOption(asset),
+      subtitle: describeHolding(asset),
     })),
     ...catalog.directions.map(direction => ({
-      value: direction.id,
-      label: direction.name,
+      ...toDirectionOption(direction),
       subtitle: describeTotal(direction),
-      badge: {
-        ...MOVEMENT_TYPE_ICONS.invest_in,
-        icon: DIRECTION_CATEGORY_ICONS[direction.category],
-      },
     })),
   ];
   const selected = options.find(option => option.value === value);

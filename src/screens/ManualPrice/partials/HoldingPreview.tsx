@@ -17,7 +17,7 @@ interface HoldingPreviewProps {
 
 export function HoldingPreview({summary, estimate}: HoldingPreviewProps) {
   const {t} = useTranslation();
-  const {formatAmount, formatQuantity} = useFormatter();
+  const {formatAmount, formatHolding} = useFormatter();
   const {asset, position, costBasis} = summary;
   return (
     <Card>
@@ -25,7 +25,7 @@ export function HoldingPreview({summary, estimate}: HoldingPreviewProps) {
         <SymbolBadge symbol={asset.symbol} />
         <View style={styles.texts}>
           <AppText variant="control">
-            {`${formatQuantity(position.quantity)} ${asset.symbol}`}
+            {formatHolding(position.quantity, asset.symbol)}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {`${t('crypto.costBasis')} ${formatAmount(costBasis)}`}
