@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
+import {MoreActionsButton} from '@components/molecules/MoreActionsButton';
 import {DeletedRecordScreen} from '@components/templates/DeletedRecordScreen';
 import {DetailMovementList} from '@components/templates/DetailMovementList';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
@@ -8,9 +8,8 @@ import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
 import {useCatalog} from '@context/catalog';
 import {combineLoadStates} from '@hooks/combineLoadStates';
+import {useDetailMovementList} from '@hooks/useDetailMovementList';
 import {useLedgerQuery} from '@hooks/useLedgerQuery';
-import {useMovementEditor} from '@hooks/useMovementEditor';
-import {useReferenceMovements} from '@hooks/useReferenceMovements';
 import type {RootScreenProps} from '@navigation/routes';
 import {loadAssetDetail} from '@services/portfolio';
 import {AssetOverview} from './partials/AssetOverview';
@@ -19,15 +18,13 @@ import {useAssetMenu} from './useAssetMenu';
 export function AssetDetailScreen({route}: RootScreenProps<'AssetDetail'>) {
   const {assetId} = route.params;
   const {t} = useTranslation();
-  const catalog = useCatalog();
-  const editMovement = useMovementEditor();
   const openMenu = useAssetMenu();
   const summaryState = useLedgerQuery(['assetDetail', assetId], dependencies =>
     loadAssetDetail(dependencies, assetId),
   );
-  const tradesState = useReferenceMovements({kind: 'asset', id: assetId});
+  const listState = useDetailMovementList({kind: 'asset', id: assetId});
   const summary = summaryState.data;
-  const asset = catalog.assets.find(({id}) => id === assetId);
+  const asset = useCatalog().assets.find(({id}) => id === assetId);
 
   if (!asset) {
     return <DeletedRecordScreen />;
@@ -38,16 +35,10 @@ export function AssetDetailScreen({route}: RootScreenProps<'AssetDetail'>) {
       variant="detail"
       title={asset.name}
       headerAction={
-        summary && (
-          <IconButton
-            label={t('common.moreActions')}
-            icon="dots-horizontal"
-            onPress={() => openMenu(summary)}
-          />
-        )
+        summary && <MoreActionsButton onPress={() => openMenu(summary)} />
       }>
-      <LoadBoundary state={combineLoadStates(summaryState, tradesState)}>
-        {([, trades]) =>
+      <LoadBoundary state={combineLoadStates(summaryState, listState)}>
+        {([, listProps]) =>
           summary && (
             <DetailMovementList
               header={<AssetOverview summary={summary} />}
@@ -60,10 +51,7 @@ export function AssetDetailScreen({route}: RootScreenProps<'AssetDetail'>) {
                   })}
                 />
               }
-              movements={trades}
-              catalog={catalog}
-              onMovementPress={editMovement}
-              onEndReached={tradesState.loadNextPage}
+              {...listProps}
             />
           )
         }

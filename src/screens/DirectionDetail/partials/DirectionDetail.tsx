@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
+import {MoreActionsButton} from '@components/molecules/MoreActionsButton';
 import {Notice} from '@components/molecules/Notice';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SummaryCard} from '@components/organisms/SummaryCard';
@@ -12,12 +12,10 @@ import {DetailMovementList} from '@components/templates/DetailMovementList';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {MOVEMENT_TYPE_ICONS} from '@constants/icons';
-import {useCatalog} from '@context/catalog';
 import {combineLoadStates} from '@hooks/combineLoadStates';
 import {useContainerActions} from '@hooks/useContainerActions';
 import {useContainerTotals} from '@hooks/useContainerTotals';
-import {useMovementEditor} from '@hooks/useMovementEditor';
-import {useReferenceMovements} from '@hooks/useReferenceMovements';
+import {useDetailMovementList} from '@hooks/useDetailMovementList';
 import type {ContainerTotals} from '@ledger/containerTotals';
 import type {Direction, Movement} from '@ledger/entities';
 import {useDirectionNotes} from '../useDirectionNotes';
@@ -28,12 +26,10 @@ import {PurposeCard} from './PurposeCard';
 export function DirectionDetail({direction}: {direction: Direction}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const catalog = useCatalog();
-  const editMovement = useMovementEditor();
   const listRef = useRef<FlashListRef<Movement>>(null);
   const reference = {kind: 'direction', id: direction.id} as const;
   const totalsState = useContainerTotals(reference);
-  const movementsState = useReferenceMovements(reference);
+  const listState = useDetailMovementList(reference);
   const notes = useDirectionNotes(direction);
   const {openMenu, restoreContainer} = useContainerActions(
     {...direction, ...reference},
@@ -88,15 +84,9 @@ export function DirectionDetail({direction}: {direction: Direction}) {
     <ScreenLayout
       variant="detail"
       title={direction.name}
-      headerAction={
-        <IconButton
-          label={t('common.moreActions')}
-          icon="dots-horizontal"
-          onPress={openMenu}
-        />
-      }>
-      <LoadBoundary state={combineLoadStates(totalsState, movementsState)}>
-        {([totals, movements]) => (
+      headerAction={<MoreActionsButton onPress={openMenu} />}>
+      <LoadBoundary state={combineLoadStates(totalsState, listState)}>
+        {([totals, listProps]) => (
           <DetailMovementList
             ref={listRef}
             header={renderHeader(totals)}
@@ -107,10 +97,7 @@ export function DirectionDetail({direction}: {direction: Direction}) {
                 message={t('investments.detail.emptyMessage')}
               />
             }
-            movements={movements}
-            catalog={catalog}
-            onMovementPress={editMovement}
-            onEndReached={movementsState.loadNextPage}
+            {...listProps}
           />
         )}
       </LoadBoundary>

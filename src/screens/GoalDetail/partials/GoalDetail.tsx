@@ -1,20 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
+import {MoreActionsButton} from '@components/molecules/MoreActionsButton';
 import {Notice} from '@components/molecules/Notice';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {DetailMovementList} from '@components/templates/DetailMovementList';
 import {LoadBoundary} from '@components/templates/LoadBoundary';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {getGoalTone} from '@constants/goalColors';
-import {useCatalog} from '@context/catalog';
 import {useToday} from '@context/today';
 import {combineLoadStates} from '@hooks/combineLoadStates';
 import {useContainerActions} from '@hooks/useContainerActions';
 import {useContainerTotals} from '@hooks/useContainerTotals';
-import {useMovementEditor} from '@hooks/useMovementEditor';
-import {useReferenceMovements} from '@hooks/useReferenceMovements';
+import {useDetailMovementList} from '@hooks/useDetailMovementList';
 import type {Goal} from '@ledger/entities';
 import {getGoalProgress} from '@ledger/goals';
 import type {Hundredths} from '@ledger/money';
@@ -24,12 +22,10 @@ import {GoalProgressCard} from './GoalProgressCard';
 export function GoalDetail({goal}: {goal: Goal}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const catalog = useCatalog();
   const today = useToday();
-  const editMovement = useMovementEditor();
   const reference = {kind: 'goal', id: goal.id} as const;
   const totalsState = useContainerTotals(reference);
-  const movementsState = useReferenceMovements(reference);
+  const listState = useDetailMovementList(reference);
   const editGoal = () => navigation.navigate('GoalForm', {goalId: goal.id});
   const {openMenu, restoreContainer} = useContainerActions(
     {...goal, ...reference},
@@ -68,15 +64,9 @@ export function GoalDetail({goal}: {goal: Goal}) {
     <ScreenLayout
       variant="detail"
       title={goal.name}
-      headerAction={
-        <IconButton
-          label={t('common.moreActions')}
-          icon="dots-horizontal"
-          onPress={openMenu}
-        />
-      }>
-      <LoadBoundary state={combineLoadStates(totalsState, movementsState)}>
-        {([totals, movements]) => (
+      headerAction={<MoreActionsButton onPress={openMenu} />}>
+      <LoadBoundary state={combineLoadStates(totalsState, listState)}>
+        {([totals, listProps]) => (
           <DetailMovementList
             header={renderHeader(totals.total)}
             empty={
@@ -87,10 +77,7 @@ export function GoalDetail({goal}: {goal: Goal}) {
                 message={t('savings.detail.emptyMessage')}
               />
             }
-            movements={movements}
-            catalog={catalog}
-            onMovementPress={editMovement}
-            onEndReached={movementsState.loadNextPage}
+            {...listProps}
           />
         )}
       </LoadBoundary>
