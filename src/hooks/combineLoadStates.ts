@@ -11,6 +11,7 @@ export function combineLoadStates<First, Second>(
         ? undefined
         : [first.data, second.data],
     hasFailed: first.hasFailed || second.hasFailed,
+    // Every ledger query has the same retry, which reloads them all.
     retry: first.retry,
   };
 }

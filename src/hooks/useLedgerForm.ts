@@ -28,7 +28,7 @@ interface LedgerFormOptions<Values extends FieldValues, Output> {
   defaultValues: DefaultValues<Values>;
 }
 
-interface Commit<Result> {
+interface WriteRequest<Result> {
   write: ConfirmableOperation<Result>;
   successMessage: string;
   /** Runs after the write and before the screen closes, such as a follow-up dialog. */
@@ -53,7 +53,7 @@ function getViolatedField(violation: Violation | null): string | null {
 /**
  * A form screen's shared behaviour: translated inline errors, one write at a
  * time, the negative-balance and discard dialogs, and closing with a toast.
- * Pass `commit` to `form.handleSubmit` through a function that builds the write.
+ * Call `commitWrite` from the callback of `form.handleSubmit`.
  */
 export function useLedgerForm<Values extends FieldValues, Output>({
   schema,
@@ -85,7 +85,9 @@ export function useLedgerForm<Values extends FieldValues, Output>({
     }
   }
 
-  async function commit<Result>(request: Commit<Result>): Promise<void> {
+  async function commitWrite<Result>(
+    request: WriteRequest<Result>,
+  ): Promise<void> {
     if (isLocked.current) {
       return;
     }
@@ -106,5 +108,5 @@ export function useLedgerForm<Values extends FieldValues, Output>({
     showToast(request.successMessage);
   }
 
-  return {form, commit, saveError};
+  return {form, commitWrite, saveError};
 }

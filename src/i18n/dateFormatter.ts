@@ -11,7 +11,7 @@ import type {DateRange} from '@ledger/periods';
 import type {DeviceLocale} from '@services/dependencies';
 import {getAppLanguage} from './createI18n';
 
-const A_MONDAY: IsoDate = '2024-01-01';
+const REFERENCE_MONDAY: IsoDate = '2024-01-01';
 
 /** Names are in the app's language; their order follows the device's region. */
 export function getDateLanguageTag(locale: DeviceLocale): string {
@@ -56,11 +56,11 @@ export function createDateFormatter(
     day: 'numeric',
     month: 'long',
   });
-  const monthName = createFormat({month: 'long'});
-  const shortMonthName = createFormat({month: 'short'});
-  const monthAndYear = createFormat({month: 'long', year: 'numeric'});
-  const weekdayName = createFormat({weekday: 'long'});
-  const twelveHourTime = createFormat({
+  const formatLongMonthName = createFormat({month: 'long'});
+  const formatShortMonthName = createFormat({month: 'short'});
+  const formatMonthAndYear = createFormat({month: 'long', year: 'numeric'});
+  const formatWeekdayName = createFormat({weekday: 'long'});
+  const formatTwelveHourTime = createFormat({
     hour: 'numeric',
     minute: '2-digit',
     // hour12 would give "0:30 pm" in a region that defaults to 24 hours.
@@ -78,7 +78,7 @@ export function createDateFormatter(
 
   /** `time` is "HH:mm". */
   function formatTime(time: string): string {
-    return locale.uses24HourClock ? time : twelveHourTime(today, time);
+    return locale.uses24HourClock ? time : formatTwelveHourTime(today, time);
   }
 
   return {
@@ -94,13 +94,15 @@ export function createDateFormatter(
         ? formatDate(from)
         : `${formatDate(from)} – ${formatDate(to)}`,
     /** As it stands inside a sentence. */
-    formatMonthName: (month: IsoMonth) => monthName(`${month}-01`),
+    formatMonthName: (month: IsoMonth) => formatLongMonthName(`${month}-01`),
     formatShortMonth: (month: IsoMonth) =>
-      capitalizeText(shortMonthName(`${month}-01`)),
+      capitalizeText(formatShortMonthName(`${month}-01`)),
     formatMonthHeading: (month: IsoMonth) =>
-      capitalizeText(monthAndYear(`${month}-01`)),
+      capitalizeText(formatMonthAndYear(`${month}-01`)),
     /** 1 is Monday, 7 is Sunday. */
     formatWeekday: (isoWeekday: number) =>
-      capitalizeText(weekdayName(addIsoDays(A_MONDAY, isoWeekday - 1))),
+      capitalizeText(
+        formatWeekdayName(addIsoDays(REFERENCE_MONDAY, isoWeekday - 1)),
+      ),
   };
 }

@@ -70,18 +70,18 @@ export function createNumberFormatter(locale: DeviceLocale, currency: string) {
 
   function formatPrice(price: DecimalString): string {
     const value = new Decimal(price);
-    const minimumPlaces = hasMinorUnits || !value.isInteger() ? 2 : 0;
-    const places = Math.max(value.decimalPlaces(), minimumPlaces);
-    return prefix + formatDigits(value.toFixed(places)) + suffix;
+    const minimumDecimalPlaces = hasMinorUnits || !value.isInteger() ? 2 : 0;
+    const decimalPlaces = Math.max(value.decimalPlaces(), minimumDecimalPlaces);
+    return prefix + formatDigits(value.toFixed(decimalPlaces)) + suffix;
   }
 
   /** For an average: two decimals, or four significant digits if that is more. */
   function formatRoundedPrice(price: DecimalString): string {
     const value = new Decimal(price);
-    const places = value
+    const decimalPlaces = value
       .toSignificantDigits(ROUNDED_PRICE_SIGNIFICANT_DIGITS)
       .decimalPlaces();
-    return formatPrice(value.toFixed(Math.max(places, 2)));
+    return formatPrice(value.toFixed(Math.max(decimalPlaces, 2)));
   }
 
   /** Such as "0.5 BTC". */
@@ -109,8 +109,6 @@ export function createNumberFormatter(locale: DeviceLocale, currency: string) {
 
   return {
     numberStyle,
-    currencyPrefix: prefix,
-    currencySuffix: suffix,
     splitAmount,
     formatAmount,
     formatPrice,

@@ -25,8 +25,8 @@ export function FieldFrame({
   children,
 }: FieldFrameProps) {
   const {colors} = useTheme();
-  const restingBorderColor = isFocused ? colors.link : colors.surface;
-  const borderColor = hasError ? colors.negative : restingBorderColor;
+  const validBorderColor = isFocused ? colors.link : colors.surface;
+  const borderColor = hasError ? colors.negative : validBorderColor;
   return (
     <View style={style}>
       <View

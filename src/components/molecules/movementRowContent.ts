@@ -14,7 +14,7 @@ import {
 } from '@ledger/movementTypes';
 import type {AmountRowContent} from './AmountRow';
 
-export interface RowContext {
+interface RowContext {
   catalog: Catalog;
   formatter: Formatter;
   t: TFunction;
@@ -24,7 +24,7 @@ function joinDetails(...details: (string | null)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-function getName(movement: Movement, catalog: Catalog): string {
+function getRecordName(movement: Movement, catalog: Catalog): string {
   const reference = getReference(movement);
   return reference ? getReferenceName(catalog, reference) : '';
 }
@@ -32,7 +32,7 @@ function getName(movement: Movement, catalog: Catalog): string {
 function getTimelineTexts(movement: Movement, context: RowContext) {
   const {catalog, formatter, t} = context;
   const {type, note, quantity, unitPrice} = movement;
-  const name = getName(movement, catalog);
+  const name = getRecordName(movement, catalog);
   if (type === 'adjust_in' || type === 'adjust_out') {
     return {title: t('ledger.adjustment'), subtitle: joinDetails(note)};
   }
@@ -46,10 +46,13 @@ function getTimelineTexts(movement: Movement, context: RowContext) {
       subtitle: joinDetails(trade, note),
     };
   }
-  const isEvident = type === 'income' || type === 'expense';
+  const isTypeImplied = type === 'income' || type === 'expense';
   return {
     title: name,
-    subtitle: joinDetails(isEvident ? null : t(`ledger.types.${type}`), note),
+    subtitle: joinDetails(
+      isTypeImplied ? null : t(`ledger.types.${type}`),
+      note,
+    ),
   };
 }
 
@@ -86,7 +89,8 @@ export function getDetailRowContent(
   const price =
     unitPrice && t('ledger.atPrice', {price: formatter.formatPrice(unitPrice)});
   const subject =
-    quantity && formatter.formatHolding(quantity, getName(movement, catalog));
+    quantity &&
+    formatter.formatHolding(quantity, getRecordName(movement, catalog));
   const effect = getReferenceEffect(movement);
   const {icon, tone} = MOVEMENT_TYPE_ICONS[type];
   return {

@@ -7,7 +7,7 @@ import {Sheet} from './Sheet';
  * Resolves to the chosen value, or to null on cancel, once the dialog is gone.
  * The caller can then navigate or open another dialog without overlapping modals.
  */
-export type ShowDialog = <const Value>(
+type ShowDialog = <const Value>(
   request: DialogRequest<Value>,
 ) => Promise<Value | null>;
 
@@ -40,8 +40,11 @@ export function DialogProvider({children}: {children: ReactNode}) {
     [],
   ) as ShowDialog;
 
+  /** The first choice stands, even if another is tapped while the sheet closes. */
   function selectValue(value: unknown) {
-    setDialog(current => current && {choice: {value}, ...current});
+    setDialog(current =>
+      current && !current.choice ? {...current, choice: {value}} : current,
+    );
   }
 
   function finishDialog() {

@@ -7,7 +7,7 @@ import {assetSchema} from '@ledger/recordSchemas';
 import type {RootStackParamList} from '@navigation/routes';
 import {saveAsset} from '@services/assets';
 
-const assetFormSchema = assetSchema.pick({symbol: true, name: true});
+const FORM_SCHEMA = assetSchema.pick({symbol: true, name: true});
 
 export function useAssetForm({
   assetId,
@@ -20,13 +20,13 @@ export function useAssetForm({
     {kind: 'asset', id},
     isOpenedFromEntry,
   );
-  const {form, commit, saveError} = useLedgerForm({
-    schema: assetFormSchema,
+  const {form, commitWrite, saveError} = useLedgerForm({
+    schema: FORM_SCHEMA,
     defaultValues: {symbol: stored?.symbol ?? '', name: stored?.name ?? ''},
   });
 
   const submitAsset = form.handleSubmit(values =>
-    commit({
+    commitWrite({
       write: dependencies => saveAsset(dependencies, {id, ...values}),
       successMessage: assetId
         ? t('crypto.form.updated')

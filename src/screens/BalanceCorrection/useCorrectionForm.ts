@@ -21,7 +21,7 @@ export function useCorrectionForm({balance, isStarting}: CorrectionContext) {
   const {clock} = useDependencies();
   const {numberStyle} = useFormatter();
   const [sign, setSign] = useState<1 | -1>(1);
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: z.object({
       actualBalance: createTypedFieldSchema(parseAmountOrZero, numberStyle),
       occurredAt: z.string(),
@@ -39,7 +39,7 @@ export function useCorrectionForm({balance, isStarting}: CorrectionContext) {
   );
 
   const submitCorrection = form.handleSubmit(({actualBalance, ...details}) =>
-    commit({
+    commitWrite({
       write: dependencies =>
         correctBalance(dependencies, {
           ...details,

@@ -22,7 +22,7 @@ export function useCategoryEditor({
   const requestConfirmation = useConfirmation();
   const id = useRecordId(categoryId);
   const stored = categories.find(category => category.id === categoryId);
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: FORM_SCHEMA,
     defaultValues: {
       name: stored?.name ?? '',
@@ -31,7 +31,7 @@ export function useCategoryEditor({
   });
 
   const submitCategory = form.handleSubmit(fields =>
-    commit({
+    commitWrite({
       write: dependencies => saveCategory(dependencies, {id, kind, ...fields}),
       successMessage: t('settings.categories.saved'),
     }),
@@ -56,7 +56,7 @@ export function useCategoryEditor({
       confirmLabel: t('common.archive'),
     });
     if (isConfirmed) {
-      await commit({
+      await commitWrite({
         write: dependencies =>
           setCategoryArchived(dependencies, {id, archived: true}),
         successMessage: t('settings.categories.archived'),

@@ -7,7 +7,7 @@ const PRESET_KEYS = {
   expense: 'investmentLosses',
 } as const;
 
-export interface CategoryChoice {
+interface CategoryChoice {
   kind: CategoryKind;
   options: Category[];
   selectedId: string | null;

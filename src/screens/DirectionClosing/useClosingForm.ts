@@ -17,7 +17,7 @@ export function useClosingForm(direction: Direction, total: Hundredths) {
   const {clock} = useDependencies();
   const {numberStyle} = useFormatter();
   const {categories} = useCatalog();
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: z.object({
       received: createTypedFieldSchema(parseAmountOrZero, numberStyle),
       categoryId: z.string().nullable(),
@@ -37,7 +37,7 @@ export function useClosingForm(direction: Direction, total: Hundredths) {
   const categoryChoice = getCategoryChoice(categories, gain ?? 0, chosenId);
 
   const submitClosing = form.handleSubmit(values =>
-    commit({
+    commitWrite({
       write: (dependencies, options) =>
         closeDirection(
           dependencies,

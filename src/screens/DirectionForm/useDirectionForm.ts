@@ -9,7 +9,7 @@ import {directionSchema} from '@ledger/recordSchemas';
 import type {RootStackParamList} from '@navigation/routes';
 import {saveDirection} from '@services/containers';
 
-const directionFormSchema = z.object({
+const FORM_SCHEMA = z.object({
   name: directionSchema.shape.name,
   category: directionSchema.shape.category,
   purpose: shortTextSchema,
@@ -28,8 +28,8 @@ export function useDirectionForm({
     isOpenedFromEntry,
   );
   const stored = directions.find(direction => direction.id === directionId);
-  const {form, commit, saveError} = useLedgerForm({
-    schema: directionFormSchema,
+  const {form, commitWrite, saveError} = useLedgerForm({
+    schema: FORM_SCHEMA,
     defaultValues: {
       name: stored?.name ?? '',
       category: stored?.category ?? 'stocks',
@@ -39,7 +39,7 @@ export function useDirectionForm({
   });
 
   const submitDirection = form.handleSubmit(values =>
-    commit({
+    commitWrite({
       write: dependencies => saveDirection(dependencies, {...values, id}),
       successMessage: directionId
         ? t('investments.form.updated')

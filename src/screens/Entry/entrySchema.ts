@@ -86,7 +86,7 @@ export function readFigures(
   return {amount, quantity, unitPrice, fee, issues};
 }
 
-export type EntryDraft = Omit<MovementDraft, 'id'>;
+type EntryDraft = Omit<MovementDraft, 'id'>;
 
 /** Which fields count depends on the type, so one transform reads them all. */
 export function createEntrySchema(style: NumberStyle) {

@@ -40,7 +40,7 @@ export function useEntryForm(
   const [defaultValues] = useState(() =>
     toEntryValues(initial, catalog, formatter),
   );
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: createEntrySchema(formatter.numberStyle),
     defaultValues,
   });
@@ -88,7 +88,7 @@ export function useEntryForm(
   }
 
   const submitEntry = form.handleSubmit(draft =>
-    commit({
+    commitWrite({
       write: (dependencies, options) =>
         saveMovement(dependencies, {...draft, id}, options),
       successMessage: storedMovement ? t('entry.updated') : t('entry.saved'),
@@ -103,7 +103,7 @@ export function useEntryForm(
       isDestructive: true,
     });
     if (isConfirmed) {
-      await commit({
+      await commitWrite({
         write: (dependencies, options) =>
           deleteMovement(dependencies, id, options),
         successMessage: t('entry.deleted'),

@@ -31,7 +31,7 @@ export function useGoalForm({
   );
   const {data: totals} = useContainerTotals({kind: 'goal', id});
   const stored = goals.find(goal => goal.id === goalId);
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: z.object({
       name: goalSchema.shape.name,
       target: createTypedFieldSchema(parseAmount, numberStyle),
@@ -57,7 +57,7 @@ export function useGoalForm({
   }
 
   const submitGoal = form.handleSubmit(values =>
-    commit({
+    commitWrite({
       write: dependencies => saveGoal(dependencies, {...values, id}),
       successMessage: goalId
         ? t('savings.form.updated')

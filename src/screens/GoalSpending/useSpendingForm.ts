@@ -22,7 +22,7 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
   const {categories} = useCatalog();
   const requestConfirmation = useConfirmation();
   const runWrite = useLedgerWrite();
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: z.object({
       amount: createTypedFieldSchema(parseAmount, numberStyle),
       categoryId: z
@@ -68,7 +68,7 @@ export function useSpendingForm(goal: Goal, saved: Hundredths) {
   }
 
   const submitSpending = form.handleSubmit(values =>
-    commit({
+    commitWrite({
       write: dependencies =>
         spendFromGoal(dependencies, {...values, goalId: goal.id}),
       async onWritten(savedAfter) {

@@ -15,7 +15,7 @@ export type TimelineItem = {key: string} & (
   | {kind: 'movement'; movement: Movement; isFirst: boolean; isLast: boolean}
 );
 
-export interface Timeline {
+interface Timeline {
   /** Identifies the filter that the items were loaded for. */
   filterKey: string;
   totals: HistoryTotals;

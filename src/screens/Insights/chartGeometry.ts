@@ -3,12 +3,12 @@ import type {Hundredths} from '@ledger/money';
 /** Keeps a small amount visible beside a large one. */
 const MIN_BAR_HEIGHT = 4;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
-export interface LinePlot {
+interface LinePlot {
   width: number;
   /** Where the ends of the axis are drawn. */
   top: number;

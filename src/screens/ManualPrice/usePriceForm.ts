@@ -14,7 +14,7 @@ export function usePriceForm({asset, position}: AssetSummary) {
   const {clock} = useDependencies();
   const {numberStyle, toInputText} = useFormatter();
   const {id} = asset;
-  const {form, commit, saveError} = useLedgerForm({
+  const {form, commitWrite, saveError} = useLedgerForm({
     schema: z.object({
       manualPrice: createTypedFieldSchema(parsePrice, numberStyle),
       manualPriceAt: z.string(),
@@ -31,14 +31,14 @@ export function usePriceForm({asset, position}: AssetSummary) {
     : null;
 
   const submitPrice = form.handleSubmit(price =>
-    commit({
+    commitWrite({
       write: dependencies => setManualPrice(dependencies, {id, ...price}),
       successMessage: t('crypto.price.saved'),
     }),
   );
 
   function removePrice() {
-    return commit({
+    return commitWrite({
       write: dependencies =>
         setManualPrice(dependencies, {
           id,

@@ -16,7 +16,9 @@ export function listWeekdays(weekStart: WeekStart): Settings['weeklyDay'][] {
 
 export function describeLastBackup(
   lastBackupAt: string | null,
-  {today, t, formatter}: {today: IsoDate; t: TFunction; formatter: Formatter},
+  today: IsoDate,
+  {formatRelativeDate}: Formatter,
+  t: TFunction,
 ): string {
   if (lastBackupAt === null) {
     return t('settings.data.noBackup');
@@ -25,5 +27,5 @@ export function describeLastBackup(
   const dayCount = differenceInCalendarDays(parseISO(today), backupTime);
   return dayCount > 1 && dayCount <= MAX_RELATIVE_DAY_COUNT
     ? t('settings.data.daysAgo', {count: dayCount})
-    : formatter.formatRelativeDate(toIsoDate(backupTime));
+    : formatRelativeDate(toIsoDate(backupTime));
 }

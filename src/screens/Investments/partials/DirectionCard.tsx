@@ -42,7 +42,7 @@ export function DirectionCard({
   return (
     <TouchableCard label={label} onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
-        <View style={styles.identity}>
+        <View style={styles.badgeAndTitles}>
           <IconBadge
             icon={DIRECTION_CATEGORY_ICONS[category]}
             tone="investments"
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
   },
-  identity: {
+  badgeAndTitles: {
     flexGrow: 1,
     flexBasis: '52%',
     flexDirection: 'row',

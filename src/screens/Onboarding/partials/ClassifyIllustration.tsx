@@ -15,7 +15,7 @@ export function ClassifyIllustration() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <View style={styles.scene}>
+    <View style={styles.illustration}>
       <View style={[styles.amount, {borderColor: colors.onBrand}]}>
         <Amount
           value={EXAMPLE_AMOUNT}
@@ -40,7 +40,11 @@ export function ClassifyIllustration() {
 }
 
 const styles = StyleSheet.create({
-  scene: {alignSelf: 'stretch', alignItems: 'center', gap: SPACING.gutter},
+  illustration: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: SPACING.gutter,
+  },
   amount: {
     paddingHorizontal: 28,
     paddingVertical: SPACING.gutter,

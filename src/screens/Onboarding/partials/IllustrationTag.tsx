@@ -1,4 +1,4 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
 import type {IconName} from '@constants/icons';
@@ -9,21 +9,19 @@ interface IllustrationTagProps {
   icon: IconName;
   text: string;
   isHighlighted?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function IllustrationTag({
   icon,
   text,
   isHighlighted = false,
-  style,
 }: IllustrationTagProps) {
   const {colors} = useTheme();
   const backgroundColor = isHighlighted
     ? colors.onBrandAccent
     : colors.onBrandDivider;
   return (
-    <View style={[styles.tag, {backgroundColor}, style]}>
+    <View style={[styles.tag, {backgroundColor}]}>
       <Icon
         name={icon}
         color={isHighlighted ? 'onAccent' : 'onBrandAccent'}

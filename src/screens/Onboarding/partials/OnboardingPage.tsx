@@ -40,7 +40,7 @@ export function OnboardingPage({
       contentContainerStyle={styles.page}>
       <View
         style={[
-          styles.hero,
+          styles.header,
           {backgroundColor: colors.brand, paddingTop: top + SPACING.small},
         ]}>
         <View
@@ -67,7 +67,7 @@ export function OnboardingPage({
 
 const styles = StyleSheet.create({
   page: {flexGrow: 1},
-  hero: {
+  header: {
     flexGrow: 1,
     padding: SPACING.gutter,
     borderBottomLeftRadius: 36,

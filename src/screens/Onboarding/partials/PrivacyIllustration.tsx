@@ -12,7 +12,7 @@ export function PrivacyIllustration() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <View style={styles.scene}>
+    <View style={styles.illustration}>
       <View style={[styles.phone, {borderColor: colors.onBrand}]}>
         <RingMark size={84} color={BRAND_ZONE_COLORS}>
           <Icon name="pencil" color="onBrand" size={28} />
@@ -42,7 +42,11 @@ export function PrivacyIllustration() {
 }
 
 const styles = StyleSheet.create({
-  scene: {flexDirection: 'row', alignItems: 'center', gap: SPACING.section},
+  illustration: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.section,
+  },
   phone: {
     width: 136,
     height: 256,

@@ -29,7 +29,7 @@ export function DataSection() {
       <ListRow
         icon="tray-arrow-up"
         title={t('settings.data.exportBackup')}
-        valueText={describeLastBackup(lastBackupAt, {today, t, formatter})}
+        valueText={describeLastBackup(lastBackupAt, today, formatter, t)}
         trailing={backup.isExporting ? spinner : undefined}
         disabled={isExporting}
         onPress={backup.exportBackup}
