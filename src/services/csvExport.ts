@@ -32,11 +32,13 @@ export async function exportCsvFile(
     'repository' | 'fileAccess' | 'clock'
   >,
   request: CsvExportRequest,
+  onFileReady?: () => void,
 ): Promise<'saved' | 'cancelled' | 'empty'> {
   const text = await createCsvText(dependencies, request);
   if (text === null) {
     return 'empty';
   }
+  onFileReady?.();
   return dependencies.fileAccess
     .saveFile({
       name: `fourfold-movements-${toIsoDate(dependencies.clock.now())}.csv`,

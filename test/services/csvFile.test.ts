@@ -39,7 +39,7 @@ it('refuses a file over 50 MB without reading it', async () => {
   const readBytes = jest.fn();
   fileAccess.fileToPick = {
     name: 'a.csv',
-    byteCount: 50 * 1024 * 1024 + 1,
+    byteCount: 50_000_001,
     readBytes,
   };
 

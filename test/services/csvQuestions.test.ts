@@ -147,6 +147,12 @@ describe('amounts without a sign or a type', () => {
     });
   });
 
+  it('are asked about if they outnumber the negative amounts', async () => {
+    expect(
+      await listQuestions(createFile('Amount', '9', '5', '-14')),
+    ).toHaveProperty('unsignedMeaning');
+  });
+
   it('are asked about if the categories contradict the signs', async () => {
     expect(
       await listQuestions(

@@ -1,5 +1,5 @@
 export const MAX_CSV_MEGABYTES = 50;
-export const MAX_CSV_BYTE_COUNT = MAX_CSV_MEGABYTES * 1024 * 1024;
+export const MAX_CSV_BYTE_COUNT = MAX_CSV_MEGABYTES * 1_000_000;
 export const MAX_CSV_ROW_COUNT = 200_000;
 export const MAX_CSV_COLUMN_COUNT = 200;
 /** Each malformed row restarts the parser, so a file of them would be slow. */

@@ -16,9 +16,6 @@ export interface SignConventions {
   areExpensesNegative: boolean;
 }
 
-/** With more positives than this for each negative, they may be card charges. */
-const MAX_POSITIVES_PER_NEGATIVE = 3;
-
 const isNegative = ({amount}: Entry) => amount.sign === '-';
 const isMarkedIncome = ({marker}: Entry) =>
   marker === 'income' || marker === 'inflow';
@@ -46,7 +43,8 @@ export function inferUnsignedMeaning(
   const unexplainedCount = unsigned.length - incomeCount;
   const isConventional =
     supportCount >= countInKind(unsigned, 'expense') &&
-    unexplainedCount <= negativeCount * MAX_POSITIVES_PER_NEGATIVE;
+    // Positives that outnumber the negatives may be a card statement's charges.
+    unexplainedCount <= negativeCount;
   if (isConventional) {
     return {options: ['income']};
   }
