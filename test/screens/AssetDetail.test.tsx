@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import type {CryptoAsset, Movement} from '@ledger/entities';
 import {buildAsset, buildTrade} from '../support/builders';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {openTab, pressButton, typeText} from '../support/userActions';
 
 const PRICE = {manualPrice: '150', manualPriceAt: '2027-03-02T09:00:00+01:00'};
@@ -105,8 +106,7 @@ describe('without trades', () => {
   });
 
   it('reports a failed deletion and stays on the asset', async () => {
-    const {repository} = await openBitcoin([]);
-    jest.spyOn(repository, 'write').mockRejectedValue(new Error('Disk full'));
+    failNextWrite(await openBitcoin([]));
 
     await chooseDelete();
     await pressButton('Delete asset');

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildAsset} from '../support/builders';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {openTab, pressButton, typeText} from '../support/userActions';
 
 async function openNewAssetForm() {
@@ -41,8 +42,7 @@ it.each([
 });
 
 it('keeps the typed values when the write fails', async () => {
-  const {repository} = await openNewAssetForm();
-  jest.spyOn(repository, 'write').mockRejectedValue(new Error('Disk full'));
+  failNextWrite(await openNewAssetForm());
 
   await submitAsset('ETH', 'Ethereum');
 

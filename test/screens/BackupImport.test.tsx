@@ -8,7 +8,11 @@ import {
 import {buildMovement, buildTrade} from '../support/builders';
 import {ES_MX} from '../support/locales';
 import {renderApp} from '../support/renderApp';
-import type {TestDependencies, TestOptions} from '../support/testDependencies';
+import {
+  failNextWrite,
+  type TestDependencies,
+  type TestOptions,
+} from '../support/testDependencies';
 import {flushUpdates, pressButton} from '../support/userActions';
 
 const STORED_LEDGER = {movements: [buildMovement('income', 50_00)]};
@@ -138,10 +142,7 @@ describe('"Replace all data"', () => {
   });
 
   it('keeps the preview and says so when the write fails', async () => {
-    const {repository} = await openPreview();
-    jest
-      .spyOn(repository, 'write')
-      .mockRejectedValueOnce(new Error('Disk full'));
+    failNextWrite(await openPreview());
 
     await pressButton('Replace all data');
 
@@ -150,10 +151,7 @@ describe('"Replace all data"', () => {
   });
 
   it('can be tried again after a failed write', async () => {
-    const {repository} = await openPreview();
-    jest
-      .spyOn(repository, 'write')
-      .mockRejectedValueOnce(new Error('Disk full'));
+    failNextWrite(await openPreview());
 
     await pressButton('Replace all data');
     await pressButton('Replace all data');

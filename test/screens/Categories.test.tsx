@@ -1,16 +1,20 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import type {Category} from '@ledger/entities';
+import {buildCategoriesWithArchived} from '../support/archivedCategories';
 import {buildCategories, buildMovement} from '../support/builders';
 import {renderApp} from '../support/renderApp';
-import type {TestDependencies, TestOptions} from '../support/testDependencies';
+import {
+  failNextWrite,
+  type TestDependencies,
+  type TestOptions,
+} from '../support/testDependencies';
 import {chooseOption, pressButton, typeText} from '../support/userActions';
 
 async function openCategories(ledger?: TestOptions['ledger']) {
-  const app = await renderApp({ledger});
+  const dependencies = await renderApp({ledger});
   await pressButton('Settings');
   await pressButton('Categories');
-  return app;
+  return dependencies;
 }
 
 async function returnToHub() {
@@ -24,20 +28,13 @@ async function archiveCategory(name: string) {
   await pressButton('Archive');
 }
 
-function buildArchivedCategories(isArchived: (category: Category) => boolean) {
-  return buildCategories().map(category => ({
-    ...category,
-    archived: isArchived(category),
-  }));
-}
-
 async function listCategories({repository}: TestDependencies) {
   return (await repository.read(reader => reader.getCatalog())).categories;
 }
 
 describe('the form', () => {
   it('adds an income category with an icon', async () => {
-    const app = await openCategories();
+    const dependencies = await openCategories();
 
     await chooseOption('Income');
     await pressButton('New category');
@@ -48,7 +45,7 @@ describe('the form', () => {
     expect(
       screen.getByRole('button', {name: 'Rent received'}),
     ).toBeOnTheScreen();
-    expect((await listCategories(app)).at(-1)).toMatchObject({
+    expect((await listCategories(dependencies)).at(-1)).toMatchObject({
       kind: 'income',
       icon: 'home',
     });
@@ -70,21 +67,19 @@ describe('the form', () => {
     ['x'.repeat(31), 'Use at most 30 characters'],
     [' TRAVEL', 'This name is already used, perhaps by an archived category'],
   ])('rejects the name "%s" with "%s"', async (name, message) => {
-    const app = await openCategories();
+    const dependencies = await openCategories();
 
     await pressButton('New category');
     await typeText('Name', name);
     await pressButton('Save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(await listCategories(app)).toEqual(buildCategories());
+    expect(await listCategories(dependencies)).toEqual(buildCategories());
   });
 
   it('keeps the typed name when the write fails', async () => {
-    const app = await openCategories();
-    jest
-      .spyOn(app.repository, 'write')
-      .mockRejectedValue(new Error('Simulated failure'));
+    const dependencies = await openCategories();
+    failNextWrite(dependencies);
 
     await pressButton('New category');
     await typeText('Name', 'Pets');
@@ -178,7 +173,7 @@ describe('archiving', () => {
 
   it('returns a restored category to the active list', async () => {
     await openCategories({
-      categories: buildArchivedCategories(({id}) => id === 'travel'),
+      categories: buildCategoriesWithArchived('travel'),
     });
 
     await pressButton('Restore Travel');
@@ -188,10 +183,11 @@ describe('archiving', () => {
   });
 
   it('explains why the last active category cannot be archived', async () => {
+    const otherExpenseIds = buildCategories()
+      .filter(({id, kind}) => kind === 'expense' && id !== 'travel')
+      .map(({id}) => id);
     await openCategories({
-      categories: buildArchivedCategories(
-        ({id, kind}) => kind === 'expense' && id !== 'travel',
-      ),
+      categories: buildCategoriesWithArchived(...otherExpenseIds),
     });
 
     await pressButton('Travel');

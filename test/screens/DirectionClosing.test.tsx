@@ -1,9 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  buildCategories,
-  buildDirection,
-  buildMovement,
-} from '../support/builders';
+import {buildCategoriesWithArchived} from '../support/archivedCategories';
+import {buildDirection, buildMovement} from '../support/builders';
 import {loadLedger, loadZoneTotals} from '../support/ledgerAssertions';
 import {renderApp} from '../support/renderApp';
 import {
@@ -114,10 +111,7 @@ describe('closing a direction of 1,200', () => {
 it('asks for a category when Investment gains is archived', async () => {
   await renderApp({
     ledger: {
-      categories: buildCategories().map(category => ({
-        ...category,
-        archived: category.id === 'investmentGains',
-      })),
+      categories: buildCategoriesWithArchived('investmentGains'),
       directions: [buildDirection()],
       movements: [buildMovement('invest_opening', 1200_00)],
     },

@@ -1,13 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {Movement} from '@ledger/entities';
-import {
-  buildCategories,
-  buildDirection,
-  buildGoal,
-  buildMovement,
-} from '../support/builders';
+import {buildCategoriesWithArchived} from '../support/archivedCategories';
+import {buildDirection, buildGoal, buildMovement} from '../support/builders';
 import {loadLedger} from '../support/ledgerAssertions';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {
   chooseOption,
   flushUpdates,
@@ -95,10 +92,7 @@ describe('a new expense', () => {
   });
 
   it('does not offer an archived category', async () => {
-    const categories = buildCategories().map(category => ({
-      ...category,
-      archived: category.id === 'groceries',
-    }));
+    const categories = buildCategoriesWithArchived('groceries');
     await renderApp({ledger: {categories}});
     await pressButton('Expense');
     await pressButton('All categories');
@@ -187,11 +181,9 @@ describe('an outflow beyond the balance', () => {
 
 describe('a failed write', () => {
   async function submitFailingWrite() {
-    const {repository} = await renderFundedApp();
+    const dependencies = await renderFundedApp();
     await fillExpense('24.50');
-    jest
-      .spyOn(repository, 'write')
-      .mockRejectedValueOnce(new Error('disk full'));
+    failNextWrite(dependencies);
     await pressButton('Save');
   }
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {buildCategoriesWithArchived} from '../support/archivedCategories';
 import {
   buildAsset,
-  buildCategories,
   buildGoal,
   buildMovement,
   buildTrade,
@@ -48,10 +48,7 @@ it('keeps the offset of a movement from another time zone', async () => {
 });
 
 it('keeps an archived category', async () => {
-  const categories = buildCategories().map(category => ({
-    ...category,
-    archived: category.id === 'salary',
-  }));
+  const categories = buildCategoriesWithArchived('salary');
   await renderApp({ledger: {categories, movements: [INCOME]}});
   await pressButton(/^Salary, /);
   expect(screen.getByRole('radio', {name: 'Salary'})).toBeChecked();
@@ -128,10 +125,7 @@ it('asks for a goal when a deposit into an archived one is duplicated', async ()
 });
 
 it("offers an expense's archived category for its refund", async () => {
-  const categories = buildCategories().map(category => ({
-    ...category,
-    archived: category.id === 'groceries',
-  }));
+  const categories = buildCategoriesWithArchived('groceries');
   const movements = [INCOME, buildMovement('expense', 110_00)];
   await renderApp({ledger: {categories, movements}});
   await pressButton(/^Groceries, /);

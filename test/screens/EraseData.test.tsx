@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createPickedFile} from '../fakes/fakeFileAccess';
 import {buildMixedLedger} from '../support/backups';
 import {renderApp} from '../support/renderApp';
+import {failNextWrite} from '../support/testDependencies';
 import {flushUpdates, pressButton, typeText} from '../support/userActions';
 
 const CONFIRMATION_LABEL = 'Type ERASE to confirm';
@@ -83,10 +84,7 @@ describe('an erase', () => {
   });
 
   it('keeps the form and says so when the write fails', async () => {
-    const {repository} = await openErase();
-    jest
-      .spyOn(repository, 'write')
-      .mockRejectedValueOnce(new Error('Disk full'));
+    failNextWrite(await openErase());
 
     await confirmErase();
 

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {Goal} from '@ledger/entities';
-import {buildCategories, buildGoal, buildMovement} from '../support/builders';
+import {buildCategoriesWithArchived} from '../support/archivedCategories';
+import {buildGoal, buildMovement} from '../support/builders';
 import {loadLedger, loadZoneTotals} from '../support/ledgerAssertions';
 import {renderApp} from '../support/renderApp';
 import {failNextWrite} from '../support/testDependencies';
@@ -66,10 +67,7 @@ describe('spending 120 of 300', () => {
   });
 
   it('needs a category while Other is archived', async () => {
-    const categories = buildCategories().map(category => ({
-      ...category,
-      archived: category.id === 'otherExpense',
-    }));
+    const categories = buildCategoriesWithArchived('otherExpense');
     const movements = [buildMovement('save_opening', 300_00)];
     await renderApp({ledger: {categories, goals: [buildGoal()], movements}});
     await openTab('Savings');

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import type {Movement} from '@ledger/entities';
+import {buildCategoriesWithArchived} from '../support/archivedCategories';
 import {
   buildAsset,
-  buildCategories,
   buildDirection,
   buildGoal,
   buildMovement,
@@ -120,10 +120,7 @@ describe('references', () => {
   });
 
   it('offers an archived category, marked as such', async () => {
-    const categories = buildCategories().map(category => ({
-      ...category,
-      archived: category.id === 'groceries',
-    }));
+    const categories = buildCategoriesWithArchived('groceries');
     await openPanel({ledger: {...ZONE_LEDGER, categories}});
 
     await pressButton('Category');

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildAsset, buildTrade} from '../support/builders';
 import {DE_DE} from '../support/locales';
 import {renderApp} from '../support/renderApp';
-import type {TestOptions} from '../support/testDependencies';
+import {failNextWrite, type TestOptions} from '../support/testDependencies';
 import {openTab, pickDate, pressButton, typeText} from '../support/userActions';
 
 /** Opens the form for 2 BTC that were bought at 100. */
@@ -98,8 +98,7 @@ it('rejects a date more than one day ahead', async () => {
 });
 
 it('keeps the typed price when the write fails', async () => {
-  const {repository} = await openPriceForm();
-  jest.spyOn(repository, 'write').mockRejectedValue(new Error('Disk full'));
+  failNextWrite(await openPriceForm());
 
   await typeText('Unit price', '125');
   await pressButton('Save');

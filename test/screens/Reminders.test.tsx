@@ -25,19 +25,19 @@ async function launchWithPermission(
   permission: PermissionStatus,
   options?: TestOptions,
 ) {
-  const app = await createTestDependencies(options);
-  app.notifier.permission = permission;
-  await launchApp(app);
-  return app;
+  const dependencies = await createTestDependencies(options);
+  dependencies.notifier.permission = permission;
+  await launchApp(dependencies);
+  return dependencies;
 }
 
 async function openSettings(
   permission: PermissionStatus,
   options?: TestOptions,
 ) {
-  const app = await launchWithPermission(permission, options);
+  const dependencies = await launchWithPermission(permission, options);
   await pressButton('Settings');
-  return app;
+  return dependencies;
 }
 
 function getSwitch(name: string) {
@@ -52,37 +52,37 @@ describe('switches', () => {
   });
 
   it('schedules 30 daily reminders once the prompt is granted', async () => {
-    const app = await openSettings('undetermined');
+    const dependencies = await openSettings('undetermined');
 
     await toggleSwitch('Daily reminder');
 
     expect(getSwitch('Daily reminder')).toBeChecked();
-    expect(app.notifier.pending.size).toBe(30);
+    expect(dependencies.notifier.pending.size).toBe(30);
   });
 
   it('stays off and shows the notice when the prompt is denied', async () => {
-    const app = await openSettings('undetermined');
-    app.notifier.promptAnswer = 'denied';
+    const dependencies = await openSettings('undetermined');
+    dependencies.notifier.promptAnswer = 'denied';
 
     await toggleSwitch('Weekly summary');
 
     expect(getSwitch('Weekly summary')).not.toBeChecked();
     expect(screen.getByText(DENIED_NOTICE)).toBeOnTheScreen();
-    expect((await loadSettings(app)).weeklyEnabled).toBe(false);
+    expect((await loadSettings(dependencies)).weeklyEnabled).toBe(false);
   });
 
   it('opens the system settings from the notice', async () => {
-    const app = await openSettings('denied');
+    const dependencies = await openSettings('denied');
 
     await pressButton('Open settings');
 
-    expect(app.notifier.systemSettingsOpenCount).toBe(1);
+    expect(dependencies.notifier.systemSettingsOpenCount).toBe(1);
   });
 
   it('says so when the system settings do not open', async () => {
-    const app = await openSettings('denied');
+    const dependencies = await openSettings('denied');
     jest
-      .spyOn(app.notifier, 'openSystemSettings')
+      .spyOn(dependencies.notifier, 'openSystemSettings')
       .mockRejectedValue(new Error('Simulated failure'));
 
     await pressButton('Open settings');
@@ -93,8 +93,8 @@ describe('switches', () => {
   });
 
   it('hides the notice on return with the permission granted', async () => {
-    const app = await openSettings('denied');
-    app.notifier.permission = 'granted';
+    const dependencies = await openSettings('denied');
+    dependencies.notifier.permission = 'granted';
 
     await returnToForeground();
 
@@ -102,8 +102,8 @@ describe('switches', () => {
   });
 
   it('shows a switch as off on return with the permission withdrawn', async () => {
-    const app = await openSettings('granted', BOTH_ON);
-    app.notifier.permission = 'denied';
+    const dependencies = await openSettings('granted', BOTH_ON);
+    dependencies.notifier.permission = 'denied';
 
     await returnToForeground();
 
@@ -111,36 +111,36 @@ describe('switches', () => {
   });
 
   it('cancels the 12 summaries when their switch is turned off', async () => {
-    const app = await openSettings('granted', {
+    const dependencies = await openSettings('granted', {
       settings: {weeklyEnabled: true},
     });
-    expect(app.notifier.pending.size).toBe(12);
+    expect(dependencies.notifier.pending.size).toBe(12);
 
     await toggleSwitch('Weekly summary');
 
-    expect(app.notifier.pending.size).toBe(0);
+    expect(dependencies.notifier.pending.size).toBe(0);
   });
 
   it('moves the daily reminder to 21:30', async () => {
-    const app = await openSettings('granted', BOTH_ON);
+    const dependencies = await openSettings('granted', BOTH_ON);
 
     await pickDate('Reminder time', '2027-03-14T21:30');
 
-    expect(app.notifier.pending.get('daily-2027-03-14')?.fireAt).toEqual(
-      new Date('2027-03-14T21:30'),
-    );
+    expect(
+      dependencies.notifier.pending.get('daily-2027-03-14')?.fireAt,
+    ).toEqual(new Date('2027-03-14T21:30'));
   });
 
   it('moves the weekly summary to Friday at 18:15', async () => {
-    const app = await openSettings('granted', BOTH_ON);
+    const dependencies = await openSettings('granted', BOTH_ON);
 
     await pressButton('Summary day');
     await chooseOption('Friday');
     await pickDate('Summary time', '2027-03-14T18:15');
 
-    expect(app.notifier.pending.get('weekly-2027-03-19')?.fireAt).toEqual(
-      new Date('2027-03-19T18:15'),
-    );
+    expect(
+      dependencies.notifier.pending.get('weekly-2027-03-19')?.fireAt,
+    ).toEqual(new Date('2027-03-19T18:15'));
   });
 });
 
@@ -153,46 +153,46 @@ describe('rescheduling', () => {
   }
 
   it('schedules all 42 triggers on start', async () => {
-    const app = await launchWithPermission('granted', BOTH_ON);
+    const dependencies = await launchWithPermission('granted', BOTH_ON);
 
-    expect(app.notifier.pending.size).toBe(42);
+    expect(dependencies.notifier.pending.size).toBe(42);
   });
 
   it('extends the triggers on return to the foreground a day later', async () => {
-    const app = await launchWithPermission('granted', BOTH_ON);
-    app.clock.setTime('2027-03-15T14:05:00+01:00');
+    const dependencies = await launchWithPermission('granted', BOTH_ON);
+    dependencies.clock.setTime('2027-03-15T14:05:00+01:00');
 
     await returnToForeground();
 
-    expect(app.notifier.pending.has('daily-2027-04-13')).toBe(true);
+    expect(dependencies.notifier.pending.has('daily-2027-04-13')).toBe(true);
   });
 
   it('puts a saved income into the next summary', async () => {
-    const app = await launchWithPermission('granted', BOTH_ON);
+    const dependencies = await launchWithPermission('granted', BOTH_ON);
 
     await recordIncome('2000');
 
-    expect(app.notifier.pending.get('weekly-2027-03-15')?.body).toContain(
-      'Income €2,000.00',
-    );
+    expect(
+      dependencies.notifier.pending.get('weekly-2027-03-15')?.body,
+    ).toContain('Income €2,000.00');
   });
 
   it('leaves no trigger after an erase', async () => {
-    const app = await openSettings('granted', BOTH_ON);
+    const dependencies = await openSettings('granted', BOTH_ON);
 
     await pressButton('Erase all data');
     await typeText(/ERASE/, 'ERASE');
     await pressButton('Erase all data');
 
-    expect(app.notifier.pending.size).toBe(0);
+    expect(dependencies.notifier.pending.size).toBe(0);
   });
 
   it.each([
     ['fails', () => Promise.reject(new Error('Simulated failure'))],
     ['never finishes', () => new Promise<void>(() => {})],
   ])('completes a save when scheduling %s', async (_, schedule) => {
-    const app = await launchWithPermission('granted', BOTH_ON);
-    jest.spyOn(app.notifier, 'schedule').mockImplementation(schedule);
+    const dependencies = await launchWithPermission('granted', BOTH_ON);
+    jest.spyOn(dependencies.notifier, 'schedule').mockImplementation(schedule);
 
     await recordIncome('2000');
 
@@ -214,23 +214,23 @@ describe('tapping a notification', () => {
   };
 
   async function pressNotification(
-    app: TestDependencies,
+    dependencies: TestDependencies,
     target: NotificationTarget,
   ) {
-    act(() => app.notifier.pressNotification(target));
+    act(() => dependencies.notifier.pressNotification(target));
     await flushUpdates();
   }
 
   async function launchFromNotification(target: NotificationTarget) {
-    const app = await createTestDependencies({ledger});
-    app.notifier.pressNotification(target);
-    await launchApp(app);
+    const dependencies = await createTestDependencies({ledger});
+    dependencies.notifier.pressNotification(target);
+    await launchApp(dependencies);
   }
 
   it('opens a new expense from the daily reminder', async () => {
-    const app = await renderApp();
+    const dependencies = await renderApp();
 
-    await pressNotification(app, DAILY);
+    await pressNotification(dependencies, DAILY);
 
     expect(
       screen.getByRole('heading', {name: 'New expense'}),
@@ -246,9 +246,9 @@ describe('tapping a notification', () => {
   });
 
   it("closes Settings and opens History on the summary's week", async () => {
-    const app = await openSettings('granted', {ledger});
+    const dependencies = await openSettings('granted', {ledger});
 
-    await pressNotification(app, WEEKLY);
+    await pressNotification(dependencies, WEEKLY);
 
     expect(screen.getByTestId('history-income-total')).toHaveTextContent(
       '€70.00',
@@ -264,45 +264,45 @@ describe('tapping a notification', () => {
   });
 
   it('leaves an open Entry as it is for the daily reminder', async () => {
-    const app = await renderApp();
+    const dependencies = await renderApp();
     await pressButton('Income');
     await typeText('Amount', '24');
 
-    await pressNotification(app, DAILY);
+    await pressNotification(dependencies, DAILY);
 
     expect(screen.getByRole('heading', {name: 'New income'})).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('24');
   });
 
   it('opens Entry over another form, which keeps its input', async () => {
-    const app = await openSettings('granted');
+    const dependencies = await openSettings('granted');
     await pressButton('Categories');
     await pressButton('New category');
     await typeText('Name', 'Pets');
 
-    await pressNotification(app, DAILY);
+    await pressNotification(dependencies, DAILY);
     await pressButton('Close');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pets');
   });
 
   it('keeps typed input for the summary when asked to', async () => {
-    const app = await renderApp({ledger});
+    const dependencies = await renderApp({ledger});
     await pressButton('Expense');
     await typeText('Amount', '24');
 
-    await pressNotification(app, WEEKLY);
+    await pressNotification(dependencies, WEEKLY);
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('24');
   });
 
   it('continues to History once typed input is discarded', async () => {
-    const app = await renderApp({ledger});
+    const dependencies = await renderApp({ledger});
     await pressButton('Expense');
     await typeText('Amount', '24');
 
-    await pressNotification(app, WEEKLY);
+    await pressNotification(dependencies, WEEKLY);
     await pressButton('Discard');
 
     expect(screen.getByTestId('history-income-total')).toHaveTextContent(
@@ -311,12 +311,12 @@ describe('tapping a notification', () => {
   });
 
   it('stays in a form that covers another form', async () => {
-    const app = await openSettings('granted');
+    const dependencies = await openSettings('granted');
     await pressButton('Categories');
     await pressButton('New category');
-    await pressNotification(app, DAILY);
+    await pressNotification(dependencies, DAILY);
 
-    await pressNotification(app, WEEKLY);
+    await pressNotification(dependencies, WEEKLY);
 
     expect(
       screen.getByRole('heading', {name: 'New expense'}),
@@ -324,9 +324,9 @@ describe('tapping a notification', () => {
   });
 
   it('stays in onboarding', async () => {
-    const app = await renderApp({isFirstLaunch: true});
+    const dependencies = await renderApp({isFirstLaunch: true});
 
-    await pressNotification(app, DAILY);
+    await pressNotification(dependencies, DAILY);
 
     expect(screen.getByRole('button', {name: 'Next'})).toBeOnTheScreen();
   });

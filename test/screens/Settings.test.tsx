@@ -11,9 +11,9 @@ import {
 } from '../support/userActions';
 
 async function openSettings(options?: TestOptions) {
-  const app = await renderApp(options);
+  const dependencies = await renderApp(options);
   await pressButton('Settings');
-  return app;
+  return dependencies;
 }
 
 async function pickCurrency(label: string) {
@@ -50,12 +50,12 @@ describe('currency', () => {
   });
 
   it('keeps the currency when the dialog is cancelled', async () => {
-    const app = await openSettings();
+    const dependencies = await openSettings();
 
     await pickCurrency('GBP · Pound Sterling');
     await pressButton('Cancel');
 
-    expect((await loadSettings(app)).currency).toBe('EUR');
+    expect((await loadSettings(dependencies)).currency).toBe('EUR');
   });
 
   it('asks nothing when the current currency is picked again', async () => {
@@ -69,27 +69,29 @@ describe('currency', () => {
 
 describe('preferences', () => {
   it('stores Sunday as the first day of the week', async () => {
-    const app = await openSettings();
+    const dependencies = await openSettings();
 
     await pressButton('First day of the week');
     await chooseOption('Sunday');
 
-    expect((await loadSettings(app)).weekStart).toBe(7);
+    expect((await loadSettings(dependencies)).weekStart).toBe(7);
   });
 
   it('applies the dark theme to native views at once', async () => {
-    const app = await openSettings();
+    const dependencies = await openSettings();
 
     await pressButton('Theme');
     await chooseOption('Dark');
 
-    expect(app.systemSettings.applyTheme).toHaveBeenLastCalledWith('dark');
+    expect(dependencies.systemSettings.applyTheme).toHaveBeenLastCalledWith(
+      'dark',
+    );
   });
 
   it('reports a failed write and keeps showing the old value', async () => {
-    const app = await openSettings();
+    const dependencies = await openSettings();
     jest
-      .spyOn(app.settingsStore, 'write')
+      .spyOn(dependencies.settingsStore, 'write')
       .mockRejectedValue(new Error('Simulated failure'));
 
     await pressButton('Theme');
@@ -133,9 +135,9 @@ describe('your data', () => {
   });
 
   it('disables "Erase all data" until an export has finished', async () => {
-    const app = await openSettings();
+    const dependencies = await openSettings();
     let cancelExport = () => {};
-    jest.spyOn(app.fileAccess, 'saveFile').mockReturnValue(
+    jest.spyOn(dependencies.fileAccess, 'saveFile').mockReturnValue(
       new Promise(resolve => {
         cancelExport = () => resolve('cancelled');
       }),
@@ -150,13 +152,13 @@ describe('your data', () => {
   });
 
   it('exports a CSV file', async () => {
-    const app = await openSettings({
+    const dependencies = await openSettings({
       ledger: {movements: [buildMovement('income', 12_50)]},
     });
 
     await pressButton('Export CSV');
 
-    expect(app.fileAccess.savedFiles).toMatchObject([
+    expect(dependencies.fileAccess.savedFiles).toMatchObject([
       {name: expect.stringMatching(/\.csv$/)},
     ]);
   });
