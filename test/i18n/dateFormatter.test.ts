@@ -32,3 +32,9 @@ it("follows the device's 12-hour clock", () => {
 it('names ISO weekday 7 Sunday', () => {
   expect(createFormatter(EN_GB).formatWeekday(7)).toBe('Sunday');
 });
+
+it('shows 12:30 pm on a 12-hour clock in a 24-hour region', () => {
+  const {formatTime} = createFormatter({...EN_GB, uses24HourClock: false});
+
+  expect(formatTime('12:30')).toMatch(/^12:30\spm$/);
+});

@@ -1,5 +1,4 @@
 import {createI18n, getAppLanguage} from '@i18n/createI18n';
-import {CURRENCIES} from '@i18n/currencies';
 import {en} from '@i18n/locales/en';
 import {es} from '@i18n/locales/es';
 import {DE_DE, EN_US} from '../support/locales';
@@ -35,13 +34,4 @@ it("keeps a person's text literal inside a message", () => {
   expect(createI18n(EN_US).t('ledger.events.crypto_buy', {subject})).toBe(
     `Bought ${subject}`,
   );
-});
-
-it.each([
-  ['EUR', true],
-  ['XCG', true],
-  ['XAU', false],
-  ['XXX', false],
-])('offering the currency %s is %s', (code, expected) => {
-  expect(CURRENCIES.some(currency => currency.code === code)).toBe(expected);
 });

@@ -60,10 +60,15 @@ describe('closing a direction of 1,200', () => {
     });
   });
 
-  it('archives it, and it cannot be closed again', async () => {
+  it('archives it', async () => {
     await renderClosingForm('1380');
     await pressButton('Save');
     expect(screen.getByText(/^This direction is archived/)).toBeOnTheScreen();
+  });
+
+  it('cannot be repeated', async () => {
+    await renderClosingForm('1380');
+    await pressButton('Save');
     expect(screen.getByLabelText('Close direction')).toBeDisabled();
   });
 

@@ -121,6 +121,7 @@ it('asks for a goal when a deposit into an archived one is duplicated', async ()
   await pressButton(/^Trip, /);
   await pressButton('Duplicate');
   await pressButton('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Choose a goal/);
   expect((await loadLedger(dependencies)).movements).toHaveLength(2);
 });
 

@@ -79,8 +79,11 @@ it('offers to change a deadline that has passed', async () => {
 });
 
 describe('an archived goal with 400', () => {
-  const renderArchivedGoal = () =>
-    renderGoalDetail([buildMovement('save_in', 400_00)], {archived: true});
+  function renderArchivedGoal() {
+    return renderGoalDetail([buildMovement('save_in', 400_00)], {
+      archived: true,
+    });
+  }
 
   it('takes no new money', async () => {
     await renderArchivedGoal();
