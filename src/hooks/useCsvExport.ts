@@ -1,25 +1,19 @@
-import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@components/organisms/Toast';
 import {useDependencies} from '@context/dependencies';
 import {useSettings} from '@context/settings';
 import type {MovementFilter} from '@ledger/movementFilter';
 import {exportCsvFile} from '@services/csvExport';
+import {useExportLock} from './useExportLock';
 
 /** `exportCsv` reports a success or a failure in a toast, and never rejects. */
 export function useCsvExport() {
   const {t} = useTranslation();
   const dependencies = useDependencies();
   const {currency} = useSettings();
-  const [isExporting, setIsExporting] = useState(false);
-  const isLocked = useRef(false);
+  const {runExport, isExporting} = useExportLock();
 
-  async function exportCsv(filter: MovementFilter): Promise<void> {
-    if (isLocked.current) {
-      return;
-    }
-    isLocked.current = true;
-    setIsExporting(true);
+  async function saveCsv(filter: MovementFilter): Promise<void> {
     const outcome = await exportCsvFile(dependencies, {filter, currency}).catch(
       () => 'failed' as const,
     );
@@ -29,8 +23,10 @@ export function useCsvExport() {
         outcome === 'saved' ? 'success' : 'danger',
       );
     }
-    isLocked.current = false;
-    setIsExporting(false);
+  }
+
+  function exportCsv(filter: MovementFilter): Promise<void> {
+    return runExport(() => saveCsv(filter));
   }
 
   return {exportCsv, isExporting};
