@@ -13,10 +13,15 @@ export function useCsvExport() {
   const {currency} = useSettings();
   const {runExport, isExporting} = useExportLock();
 
-  async function saveCsv(filter: MovementFilter): Promise<void> {
-    const outcome = await exportCsvFile(dependencies, {filter, currency}).catch(
-      () => 'failed' as const,
-    );
+  async function saveCsv(
+    filter: MovementFilter,
+    onFileReady: () => void,
+  ): Promise<void> {
+    const outcome = await exportCsvFile(
+      dependencies,
+      {filter, currency},
+      onFileReady,
+    ).catch(() => 'failed' as const);
     if (outcome !== 'cancelled') {
       showToast(
         t(`csv.export.${outcome}`),
@@ -26,7 +31,7 @@ export function useCsvExport() {
   }
 
   function exportCsv(filter: MovementFilter): Promise<void> {
-    return runExport(() => saveCsv(filter));
+    return runExport(onFileReady => saveCsv(filter, onFileReady));
   }
 
   return {exportCsv, isExporting};

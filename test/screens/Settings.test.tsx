@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {loadSettings} from '@services/settings';
 import {buildMovement} from '../support/builders';
 import {renderApp} from '../support/renderApp';
@@ -149,6 +149,17 @@ describe('your data', () => {
     cancelExport();
     await flushUpdates();
     expect(getRow('Erase all data')).toBeEnabled();
+  });
+
+  it('enables "Export CSV" again if the share sheet never answers', async () => {
+    const {fileAccess} = await openSettings({
+      ledger: {movements: [buildMovement('income', 12_50)]},
+    });
+    jest.spyOn(fileAccess, 'saveFile').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Export CSV');
+
+    await waitFor(() => expect(getRow('Export CSV')).toBeEnabled());
   });
 
   it('exports a CSV file', async () => {
