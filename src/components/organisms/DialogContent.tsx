@@ -16,7 +16,6 @@ export interface DialogAction<Value> {
   icon?: IconName;
   subtitle?: string;
   isSelected?: boolean;
-  disabled?: boolean;
 }
 
 export interface DialogRequest<Value> {

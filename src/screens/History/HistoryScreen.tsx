@@ -35,7 +35,7 @@ export function HistoryScreen({route, navigation}: TabScreenProps<'History'>) {
             />
           )}
           <IconButton
-            label={t('history.insights')}
+            label={t('insights.title')}
             icon="chart-box-outline"
             onPress={() => navigation.navigate('Insights')}
           />

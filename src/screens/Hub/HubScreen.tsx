@@ -39,7 +39,7 @@ export function HubScreen({navigation}: TabScreenProps<'Hub'>) {
       headerAction={
         <>
           <IconButton
-            label={t('hub.insights')}
+            label={t('insights.title')}
             icon="chart-box-outline"
             onPress={() => navigation.navigate('Insights')}
           />

@@ -27,7 +27,7 @@ export function InsightsScreen({navigation}: RootScreenProps<'Insights'>) {
   }
 
   return (
-    <ScreenLayout variant="detail" title={t('hub.insights')}>
+    <ScreenLayout variant="detail" title={t('insights.title')}>
       <LoadBoundary state={state}>
         {([insights, history]) =>
           insights === null ? (
