@@ -37,21 +37,28 @@ export function AmountInputCard({
   const {colors} = useTheme();
   const {numberStyle, formatQuantity, toAmountInputText} = useFormatter();
   const [isFocused, setIsFocused] = useState(inputProps.autoFocus ?? false);
-  // Away from the caret, the number is shown as it was understood, with grouping.
   const typedNumber = parseTypedNumber(value, numberStyle);
-  const text =
-    !isFocused && typedNumber.ok ? formatQuantity(typedNumber.value) : value;
+  const groupedText = typedNumber.ok
+    ? formatQuantity(typedNumber.value)
+    : value;
   const {currencySymbol} = numberStyle;
   const symbolGap = /[a-z]$/i.test(currencySymbol) ? '\u00a0' : '';
   const prefix = (isNegative ? '−' : '') + currencySymbol + symbolGap;
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const characterCount = prefix.length + text.length + 1;
+  const characterCount = prefix.length + groupedText.length + 1;
   const fittingFontSize =
     availableWidth / characterCount / CHARACTER_WIDTH_RATIO;
   const fontSize = Math.max(
     Math.min(TYPOGRAPHY.display.fontSize, fittingFontSize),
     MIN_FONT_SIZE,
   );
+  const displayProps = {
+    'aria-hidden': true,
+    allowFontScaling: false,
+    variant: 'display',
+    color: 'onBrand',
+    style: {fontSize},
+  } as const;
 
   return (
     <View>
@@ -69,17 +76,10 @@ export function AmountInputCard({
         <View
           style={styles.inputRow}
           onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}>
-          <AppText
-            aria-hidden
-            allowFontScaling={false}
-            variant="display"
-            color="onBrand"
-            style={{fontSize}}>
-            {prefix}
-          </AppText>
+          <AppText {...displayProps}>{prefix}</AppText>
           <PlainInput
             inputMode="decimal"
-            value={text}
+            value={value}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             allowFontScaling={false}
@@ -90,6 +90,19 @@ export function AmountInputCard({
             style={[styles.input, {fontSize, color: colors.onBrand}]}
             {...inputProps}
           />
+          {/* An overlay, since changing the input's own text would drop its selection. */}
+          {!isFocused && groupedText !== value && (
+            <View
+              style={[
+                StyleSheet.absoluteFill,
+                styles.overlay,
+                {backgroundColor: colors.brand},
+              ]}>
+              <AppText {...displayProps} numberOfLines={1}>
+                {prefix + groupedText}
+              </AppText>
+            </View>
+          )}
         </View>
       </View>
       <FieldError message={error} />
@@ -107,5 +120,6 @@ const styles = StyleSheet.create({
   labels: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gap},
   hint: {flex: 1},
   inputRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  overlay: {justifyContent: 'center', pointerEvents: 'none'},
   input: {minHeight: 56, fontWeight: '700'},
 });
