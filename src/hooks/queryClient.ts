@@ -19,7 +19,6 @@ export function createQueryClient(): QueryClient {
         gcTime: 0,
         retry: false,
       },
-      mutations: {networkMode: 'always', gcTime: 0},
     },
   });
 }

@@ -1,7 +1,8 @@
-import {useMutation} from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {useDependencies} from '@context/dependencies';
 import type {ServiceDependencies} from '@services/dependencies';
 import {useReloadStoredData} from './queryClient';
+import {refreshReminders} from './refreshReminders';
 
 export type WriteOperation<Result> = (
   dependencies: ServiceDependencies,
@@ -14,11 +15,19 @@ export type WriteOperation<Result> = (
 export function useLedgerWrite() {
   const dependencies = useDependencies();
   const reloadStoredData = useReloadStoredData();
-  const {mutateAsync} = useMutation({
-    mutationFn: (operation: WriteOperation<unknown>) => operation(dependencies),
-    onSuccess: reloadStoredData,
-  });
-  return mutateAsync as <Result>(
-    operation: WriteOperation<Result>,
-  ) => Promise<Result>;
+
+  return useCallback(
+    async <Result>(operation: WriteOperation<Result>): Promise<Result> => {
+      try {
+        const result = await operation(dependencies);
+        await reloadStoredData();
+        return result;
+      } finally {
+        // Not awaited, so it never delays or fails a save. It follows a failed
+        // write too: an erase may have cancelled the triggers first.
+        refreshReminders(dependencies);
+      }
+    },
+    [dependencies, reloadStoredData],
+  );
 }
