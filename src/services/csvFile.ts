@@ -40,6 +40,7 @@ export async function parseCsvTable(
   assertCsvText(text);
   const layout = detectTableLayout(text);
   const table: CsvTable = {
+    delimiter: layout.delimiter,
     columnNames: layout.columnNames,
     titleRecords: [],
     records: [],

@@ -27,6 +27,8 @@ describe('skipped rows', () => {
     ['2027-03-01,-5,,"open', 'malformed'],
     ['2027-03-01,-12,50,Food,Lunch', 'extraCells'],
     ['2027-03-01,-12,50,Food,', 'extraCells'],
+    ['2027-03-01,-1,200.00,Food', 'splitAmount'],
+    ['2027-03-01,-3,20,Food', 'splitAmount'],
     ['Total March,-5,,', 'total'],
     ['2027-02-28,-5,,Subtotal', 'total'],
     ["2027-03-01,-5,To 'Card',", 'transfer'],
@@ -65,6 +67,15 @@ describe('skipped rows', () => {
     );
 
     expect(describeRemarks(plan.skipped)).toEqual(['2 transfer']);
+  });
+
+  it.each([
+    ['after an amount with decimals', 'Date,Amount,Note\n2027-03-01,-3.00,20'],
+    ['in a semicolon file', 'Date;Amount;Note\n2027-03-01;-3;20'],
+  ])('imports a numeric note %s', async (_description, text) => {
+    expect((await planCsv(text)).movements).toMatchObject([
+      {amount: 3_00, note: '20'},
+    ]);
   });
 
   it('imports an expense whose category is named Transfer', async () => {

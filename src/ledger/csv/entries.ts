@@ -17,6 +17,7 @@ import {
 } from './markers';
 import type {CsvRecord} from './records';
 import type {SkipReason} from './remarks';
+import {createExtraCellCheck, createSplitAmountCheck} from './shiftedCells';
 import type {CsvTable} from './table';
 import {parseOffset, splitTrailingTime} from './timeCell';
 import type {ColumnRole} from './vocabulary';
@@ -62,21 +63,12 @@ function readDate(dateText: string, timeText: string, zoneText: string) {
   return {readings: date.readings, time: {clock: time.clock, offset}};
 }
 
-/** An unquoted delimiter, as in 12,50, shifts every later cell of its row. */
-function createExtraCellCheck({columnNames, records}: CsvTable) {
-  const width = columnNames.length;
-  const widerCount = records.filter(({cells}) => cells.length > width).length;
-  const isPaddingUsual = widerCount > records.length / 2;
-  return ({cells}: CsvRecord) =>
-    cells.length > width &&
-    (!isPaddingUsual || cells.slice(width).some(Boolean));
-}
-
 /** A row with both an income and an expense gives two entries. */
 export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
   const readMarker = createMarkerReader();
   const getCurrencyLabel = cacheByKey(toCurrencyLabel);
   const hasExtraCells = createExtraCellCheck(table);
+  const hasSplitAmount = createSplitAmountCheck(table, roles);
   const dateHeader = table.columnNames[roles.indexOf('date')]?.toLowerCase();
   const noteIndexes = listNoteIndexes(table.columnNames, roles);
   const amountColumns = AMOUNT_ROLES.filter(role => roles.includes(role)).map(
@@ -103,6 +95,9 @@ export function createEntryReader(table: CsvTable, roles: ColumnRoles) {
     const skipRow = (reason: SkipReason) => ({record, reason, date});
     if (dateText !== '' && dateText.toLowerCase() === dateHeader) {
       return [skipRow('repeatedHeader')];
+    }
+    if (hasSplitAmount(record)) {
+      return [skipRow('splitAmount')];
     }
     const categoryName = readText(getCell('category'));
     const note = readNote(record);

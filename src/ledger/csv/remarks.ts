@@ -6,6 +6,7 @@ export type SkipReason =
   | 'repeatedHeader'
   | 'malformed'
   | 'extraCells'
+  | 'splitAmount'
   | 'total'
   | 'transfer'
   | 'openingBalance'

@@ -20,6 +20,7 @@ export interface TableLayout {
 }
 
 export interface CsvTable {
+  delimiter: string;
   columnNames: string[];
   /** What stands above the header, such as a title. */
   titleRecords: CsvRecord[];
